@@ -1,0 +1,33 @@
+import { defineConfig } from "vitest/config";
+
+const withEmulators = {
+  globalSetup: "tests/support/emulators.setup.ts",
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 60_000, interval: 100 } },
+  // The emulators share the machine's cores with the tests.
+  fileParallelism: false,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: "unit", include: ["tests/unit/**/*.test.ts"], testTimeout: 120_000 } },
+      {
+        test: {
+          ...withEmulators,
+          name: "emulator",
+          include: ["tests/emulator/**/*.test.ts"],
+          testTimeout: 180_000,
+        },
+      },
+      {
+        test: {
+          ...withEmulators,
+          name: "day",
+          include: ["tests/day/*.test.ts"],
+          testTimeout: 3_600_000,
+        },
+      },
+    ],
+  },
+});
