@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import { recordId } from "./fields";
+import { derivedId } from "./ids";
+import { trackPointSchema, type Point } from "./trip";
+
+export const MAX_BATCH_POINTS = 200;
+
+/** Firestore has no trigger for a whole batch, so each one carries a marker for scoring to hear. */
+export const batchMarkerSchema = z.object({
+  recorderId: recordId,
+  /** Its points' times in epoch milliseconds, from which their ids follow. */
+  times: z.array(z.int()).min(1).max(MAX_BATCH_POINTS),
+});
+
+export type BatchMarker = z.output<typeof batchMarkerSchema>;
+
+export function pointId(recorderId: string, ts: number): string {
+  return derivedId(recorderId, ts);
+}
+
+export interface DocumentWrite {
+  path: string;
+  data: Record<string, unknown>;
+}
+
+/** Everything that one upload of `points` (oldest first) writes, in a form that any SDK takes. */
+export function batchWrites(
+  tripId: string,
+  recorderId: string,
+  points: readonly Point[],
+): DocumentWrite[] {
+  const times = points.map(({ ts }) => ts);
+  const markerId = derivedId("batch", recorderId, ...times);
+  return [
+    ...points.map((point) => {
+      const id = pointId(recorderId, point.ts);
+      const data = trackPointSchema.encode({ ...point, id, tripId, recorderId });
+      return { path: `trips/${tripId}/trackPoints/${id}`, data };
+    }),
+    {
+      path: `trips/${tripId}/batches/${markerId}`,
+      data: batchMarkerSchema.encode({ recorderId, times }),
+    },
+  ];
+}

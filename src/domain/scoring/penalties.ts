@@ -1,0 +1,140 @@
+import { z } from "zod";
+
+import { LONGEST_STEP_MS } from "../drive/fix";
+import type { SpeedZone } from "../records/event";
+import {
+  evidenceSampleSchema,
+  evidenceSchema,
+  type Evidence,
+  type EvidenceSample,
+} from "../records/penalty";
+import type { Point } from "../records/trip";
+import { round, SECOND } from "../units";
+import { paceOf } from "./pace";
+
+export const SECONDS_PER_POINT = 10;
+
+const LEAD_IN_MS = 10 * SECOND;
+const MOST_SAMPLES = 80;
+/** A limit is called at most this long before the car reaches it. */
+const WARNING_COUNTS_MS = 20 * SECOND;
+
+/** Consecutive stored points above their zone's limit + 3. */
+const runSchema = z.object({
+  at: z.number(),
+  zoneId: z.string(),
+  overKmh: z.number(),
+  latest: evidenceSampleSchema,
+  /** The least time between the samples kept. It grows as a long run is thinned. */
+  spacingMs: z.number(),
+  evidence: evidenceSchema,
+});
+type Run = z.output<typeof runSchema>;
+
+export const speedingSchema = z.object({
+  leadIn: z.array(evidenceSampleSchema),
+  warnedAt: z.number().nullable(),
+  run: runSchema.nullable(),
+});
+type Speeding = z.output<typeof speedingSchema>;
+
+export const NO_SPEEDING: Speeding = { leadIn: [], warnedAt: null, run: null };
+
+export interface Offence {
+  zoneId: string;
+  at: number;
+  overKmh: number;
+  durationS: number;
+  points: number;
+  evidence: Evidence;
+}
+
+/** What the run has earned so far, if anything. `closing` is the point that ended it. */
+export function offenceOf(run: Run | null, closing?: EvidenceSample): Offence | null {
+  if (!run) return null;
+  const { at, zoneId, overKmh, latest, evidence } = run;
+  const durationS = Math.floor((latest.ts - at) / SECOND);
+  if (durationS < SECONDS_PER_POINT) return null;
+  const samples = [
+    ...evidence.samples.filter(({ ts }) => ts < latest.ts),
+    latest,
+    ...(closing ? [closing] : []),
+  ];
+  const points = Math.ceil(durationS / SECONDS_PER_POINT);
+  return { zoneId, at, overKmh, durationS, points, evidence: { ...evidence, samples } };
+}
+
+function extendRun(
+  run: Run,
+  sample: EvidenceSample,
+  zone: SpeedZone,
+  warnedAt: number | null,
+): Run {
+  let { spacingMs } = run;
+  let { samples } = run.evidence;
+  const overKmh = round(sample.speedKmh - zone.limitKmh, 1);
+  const peak = overKmh > run.overKmh;
+  if (peak || sample.ts - (samples.at(-1)?.ts ?? -Infinity) >= spacingMs)
+    samples = [...samples, sample];
+  if (samples.length > MOST_SAMPLES) {
+    const fastest = samples.reduce((a, b) => (b.speedKmh > a.speedKmh ? b : a));
+    samples = samples.filter((kept, index) => index % 2 === 0 || kept === fastest);
+    spacingMs = (sample.ts - run.at) / samples.length;
+  }
+  return {
+    at: run.at,
+    zoneId: peak ? zone.id : run.zoneId,
+    overKmh: peak ? overKmh : run.overKmh,
+    latest: sample,
+    spacingMs,
+    evidence: {
+      ...run.evidence,
+      limitKmh: peak ? zone.limitKmh : run.evidence.limitKmh,
+      warnedAt: run.evidence.warnedAt ?? warnedAt,
+      samples,
+    },
+  };
+}
+
+/** Takes the next stored point, and reports the offence that it brings to an end. */
+export function watchSpeeding(
+  before: Speeding,
+  point: Point,
+  zone: SpeedZone | null,
+  kmMark: number,
+): { speeding: Speeding; ended: Offence | null } {
+  const { ts, lat, lng, speedKmh, accuracyM } = point;
+  const sample = { ts, speedKmh, limitKmh: zone?.limitKmh ?? null, accuracyM };
+  const warnedAt = point.warnedAt ?? before.warnedAt;
+  const recent = before.leadIn.filter((earlier) => ts - earlier.ts <= LEAD_IN_MS);
+  const leadIn = [...recent, sample].slice(-MOST_SAMPLES / 2);
+  const unbroken = before.run && ts - before.run.latest.ts <= LONGEST_STEP_MS ? before.run : null;
+
+  if (!zone || paceOf(speedKmh, zone.limitKmh) !== "over") {
+    return {
+      speeding: { leadIn, warnedAt, run: null },
+      ended: offenceOf(before.run, unbroken ? sample : undefined),
+    };
+  }
+
+  const run = unbroken ?? {
+    at: ts,
+    zoneId: zone.id,
+    overKmh: 0,
+    latest: sample,
+    spacingMs: 0,
+    evidence: {
+      lat,
+      lng,
+      kmMark: round(kmMark, 3),
+      limitKmh: zone.limitKmh,
+      warnedAt: null,
+      samples: recent,
+    },
+  };
+  const warning = warnedAt !== null && run.at - warnedAt <= WARNING_COUNTS_MS ? warnedAt : null;
+  return {
+    speeding: { leadIn, warnedAt, run: extendRun(run, sample, zone, warning) },
+    ended: unbroken ? null : offenceOf(before.run),
+  };
+}
