@@ -24,7 +24,7 @@ const zones = [
   ...Object.entries(layers).map(([layer, allowed]) => ({
     target: `./src/${layer}`,
     from: "./src",
-    except: [layer, ...allowed, ...(layer === "domain" ? [] : ["domain", "i18n"])].map(
+    except: [...new Set([layer, ...allowed, "domain", layer === "domain" ? layer : "i18n"])].map(
       (path) => `./${path}`,
     ),
   })),
@@ -60,6 +60,8 @@ export default defineConfig([
       "@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      // Services are closures with no `this`, so their functions may be passed around.
+      "@typescript-eslint/method-signature-style": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/switch-exhaustiveness-check": [
         "error",

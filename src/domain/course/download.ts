@@ -10,12 +10,12 @@ import { assembleCourse, type Course } from "./course";
 
 /** How the phone, the functions or the organiser's tool reads Firestore. */
 export interface CourseSource {
-  readEvent(eventId: string): Promise<RallyEvent>;
-  readAll<T>(
+  readEvent: (eventId: string) => Promise<RallyEvent>;
+  readAll: <T>(
     collection: string,
     equalTo: Record<string, string>,
     schema: z.ZodType<T>,
-  ): Promise<T[]>;
+  ) => Promise<T[]>;
 }
 
 export interface PublishedCourse {

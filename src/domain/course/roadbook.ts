@@ -13,8 +13,8 @@ export interface Roadbook {
   lengthKm: number;
   passesNear: PassSearch;
   zoneAt: ZoneIndex["zoneAt"];
-  signsAhead(fromKm: number): LimitSign[];
-  checkpointsNear(box: Box): Checkpoint[];
+  signsAhead: (fromKm: number) => LimitSign[];
+  checkpointsNear: (box: Box) => Checkpoint[];
 }
 
 export function openRoadbook(course: Course): Roadbook {

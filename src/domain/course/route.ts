@@ -39,7 +39,7 @@ export function lengthOf(route: Route): number {
   return route.kmMark.at(-1) ?? 0;
 }
 
-function firstBeyond({ kmMark }: Route, km: number): number {
+export function firstBeyond({ kmMark }: Route, km: number): number {
   return firstIndexWhere(kmMark.length, (index) => (kmMark[index] ?? Infinity) > km);
 }
 

@@ -7,8 +7,8 @@ import { indexBoxes } from "./box-index";
 
 export interface ZoneIndex {
   /** Where zones overlap, the one with the lowest limit. */
-  zoneAt(position: Position): SpeedZone | null;
-  anyNear(box: Box): boolean;
+  zoneAt: (position: Position) => SpeedZone | null;
+  anyNear: (box: Box) => boolean;
 }
 
 /** The polygon as GeoJSON has it: longitude first, and ending where it began. */

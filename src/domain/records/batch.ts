@@ -22,6 +22,8 @@ export function pointId(recorderId: string, ts: number): string {
 export interface DocumentWrite {
   path: string;
   data: Record<string, unknown>;
+  /** Leave the document's other fields as they are. */
+  merge?: boolean;
 }
 
 /** Everything that one upload of `points` (oldest first) writes, in a form that any SDK takes. */

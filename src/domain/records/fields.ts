@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 interface TimestampLike {
-  toMillis(): number;
+  toMillis: () => number;
 }
 
 // The full, Lite and Admin SDKs each have a Timestamp class of their own.

@@ -24,7 +24,7 @@ export function readRecord<T>(schema: z.ZodType<T>, path: string, data: unknown)
 export interface DocumentLike {
   readonly id: string;
   readonly ref: { readonly path: string };
-  data(): object | undefined;
+  data: () => object | undefined;
 }
 
 /** A document's id is its record's id, whether or not the document repeats it. */

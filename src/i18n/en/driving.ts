@@ -1,0 +1,158 @@
+import { figures } from "../figures";
+
+export const driving = {
+  tabs: { Dashboard: "Dashboard", Map: "Map", Log: "Trip log", Leaderboard: "Leaderboard" },
+  units: { km: "km", kmh: "km/h", percent: "%", kwh: "kWh", consumption: "kWh/100 km" },
+
+  checklist: {
+    title: "Pre-start checklist",
+    passed: (count: number) => `${count} of 4 ready`,
+    checking: "Checking…",
+    location: "Location",
+    access: {
+      granted: "Always allowed",
+      denied: "Always required",
+      foregroundOnly: "Always required",
+      blocked: "Always required",
+      approximate: "Precise location required",
+      servicesOff: "Location is switched off",
+    },
+    remedy: {
+      denied: "Allow location",
+      foregroundOnly: "Allow Always",
+      blocked: "Open settings",
+      approximate: "Turn on precise location",
+      servicesOff: "Turn on location",
+    },
+    whyAlways: "Without “Always”, recording and speed alerts stop when the screen goes off.",
+    internet: "Internet",
+    online: "Connected",
+    offline: "No connection",
+    charging: "Phone charging",
+    pluggedIn: "Plugged in",
+    unplugged: "Plug in a charger",
+    holder: "Phone fixed in holder",
+    holderDone: "Confirmed",
+    holderOpen: "Tap to confirm",
+    advice: "Also worth doing",
+    notices: "Notifications",
+    noticesOn: "Speed alerts will sound",
+    noticesOff: "Tap to allow, or alerts stay silent",
+    soundTest: "Test the alert sound",
+    soundTestHint: "Turn off silent mode and Driving Focus",
+    saving: "Battery saving is on",
+    savingHint: "It can interrupt recording. Turn it off for Longwatt.",
+    ready: "Ready",
+  },
+
+  disclosure: {
+    title: "Location during your trip",
+    body: "Longwatt collects your location to record the trip, warn you of speed limits and work out standings and penalties, even when the app is closed or not in use.",
+    limits:
+      "It does so only between your start and your finish. Only you and the organiser see where you were.",
+    howTitle: "When your phone asks",
+    how: "Choose precise location, and then “Always” or “Allow all the time”.",
+    confirm: "Continue",
+    decline: "Not now",
+  },
+
+  start: {
+    caption: { early: "Start in", open: "Start window closes in" },
+    window: (opensAt: number, closesAt: number) =>
+      `${figures.day(opensAt)}, ${figures.clock(opensAt)} to ${figures.clock(closesAt)}`,
+    closed: "The start window has closed",
+    closedBody: "Ask the organiser. If they extend it, you can start from here.",
+    route: "Route",
+    checkpoints: "Checkpoints",
+    zones: "Speed zones",
+    car: "Your car",
+    button: "Start trip",
+  },
+
+  dashboard: {
+    speed: "Current speed",
+    limit: (limitKmh: number | null) =>
+      limitKmh === null ? "No zone limit" : `Zone limit ${limitKmh} km/h`,
+    pace: { clear: "Within the limit", approaching: "Near the limit", over: "Over the limit" },
+    openRoad: "No zone limit",
+    waiting: "Waiting for position",
+    nextLimit: (limitKmh: number, metres: number) =>
+      `Next limit ${limitKmh} km/h in ${figures.distance(metres)}`,
+    noNextLimit: "No new limit ahead",
+    done: "Route done",
+    offRoute: "Off route",
+    nextCheckpoint: "Next checkpoint",
+    nextFinish: "Next",
+    finishLine: "Finish line",
+    forecast: {
+      fine: (pct: number) => `Estimated ${pct}% on arrival`,
+      tight: (pct: number) => `Estimated only ${pct}% on arrival`,
+      short: () => "Estimate: you will not reach it. Charge first.",
+    },
+    rank: "Rank",
+    remaining: "Remaining",
+    average: "Average",
+    distance: "Distance",
+    onBreak: (ms: number) => `On a break for ${figures.stopwatch(ms)}`,
+    endBreak: "End break",
+    finish: "Finish",
+  },
+
+  finishEarly: {
+    title: "Finish now?",
+    body: (km: number) =>
+      `${figures.km(km)} of the route remain. Finishing ends your trip for good.`,
+    confirm: "Finish anyway",
+  },
+
+  elsewhere: {
+    title: "Your trip is under way",
+    body: "It is not being recorded on this phone. If you continue here, any other phone stops recording.",
+    button: "Continue on this phone",
+  },
+
+  summary: {
+    finished: "Finished",
+    out: "Did not finish",
+    retired: "You retired. Tracking has stopped.",
+    withdrawn: "The organiser has marked you DNF. Tracking has stopped.",
+    uploaded: "Everything is uploaded",
+    uploading: "Still to upload",
+    energy: "Energy",
+    energyEstimated: "Energy (est.)",
+    charging: "Charging",
+    penalties: "Penalty points",
+    tracked: "Tracked",
+    shareTrack: "Share track (GPX)",
+    shareLog: "Share log (CSV)",
+  },
+
+  map: {
+    label: "Map of the route",
+    recentre: "Recentre",
+    wholeRoute: "Show the whole route",
+    zoomIn: "Zoom in",
+    zoomOut: "Zoom out",
+    you: "Your position",
+    kmMark: (km: number) => `km ${figures.number(km, 1)}`,
+    status: { reached: "Reached", missed: "Missed", next: "Next", ahead: "Ahead" },
+    zone: (limitKmh: number) => `${limitKmh} km/h zone`,
+    empty: "No route yet",
+    emptyBody: "It appears here once the organiser has published it.",
+  },
+
+  board: {
+    rule: "Furthest along the route leads, finishers first; ties go to fewer missed checkpoints, fewer penalty points, then the shorter time.",
+    live: "Live",
+    connecting: "Connecting…",
+    snapshot: (takenAt: number) => `Last updated ${figures.dayAndClock(takenAt)}`,
+    findMe: "Find my row",
+    you: "You",
+    points: (points: number) => figures.count(points, "pt"),
+    status: { registered: "Not started", started: undefined, finished: "Finished", dnf: "DNF" },
+    missed: (count: number) => `${count} missed`,
+    age: (ms: number) => `${figures.duration(ms)} ago`,
+    empty: "No standings yet",
+    emptyBody: "They appear here as soon as there is signal.",
+  },
+};
