@@ -2,13 +2,12 @@ import { appendFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from "n
 import { availableParallelism, tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
-import { execa } from "execa";
 import getPort from "get-port";
 
 import deployed from "../../firebase.json";
+import { runProgram, startService, type Service } from "../programs";
 import { DEMO_PROJECT, HOST, type EmulatorPorts } from "./address";
 import { requireEmulatorPrograms } from "./prerequisites";
-import { startService, type Service } from "./service";
 
 export interface Emulators extends Service {
   ports: EmulatorPorts;
@@ -28,7 +27,7 @@ export async function startEmulators({
   functions = true,
 }: { ports?: EmulatorPorts; functions?: boolean } = {}): Promise<Emulators> {
   requireEmulatorPrograms();
-  if (functions) await execa("npm", ["run", "build:functions"]);
+  if (functions) await runProgram("npm", ["run", "build:functions"]);
 
   const address = async (port?: number): Promise<{ host: string; port: number }> => ({
     host: HOST,

@@ -2,10 +2,10 @@ import { unsafeUniformIntDistribution } from "pure-rand/distribution/UnsafeUnifo
 import { xoroshiro128plus } from "pure-rand/generator/XoroShiro";
 
 export interface Dice {
-  between(least: number, most: number): number;
-  chance(probability: number): boolean;
+  between: (least: number, most: number) => number;
+  chance: (probability: number) => boolean;
   /** Bell-shaped around 0, with this standard deviation. */
-  noise(deviation: number): number;
+  noise: (deviation: number) => number;
 }
 
 const FACES = 2 ** 30;

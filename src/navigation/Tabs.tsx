@@ -19,14 +19,16 @@ import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<Record<keyof typeof words.tabs, undefined>>();
 
-function Header({ title }: { title: string }): ReactNode {
+/** One header and one set of banners above whichever tab shows. */
+function Frame({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <Stack style={{ paddingTop: useSafeAreaInsets().top }}>
+    <Stack fill style={{ paddingTop: useSafeAreaInsets().top }}>
       <EventHeader title={title} />
       <Stack gap="sm" style={{ paddingHorizontal: space.screen, paddingBottom: space.xs }}>
         <TrackingBanner />
         <UploadBanner />
       </Stack>
+      {children}
     </Stack>
   );
 }
@@ -42,7 +44,12 @@ export function Tabs(): ReactNode {
     <InTabsContext value>
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={({ route }) => ({ header: () => <Header title={words.tabs[route.name]} /> })}
+        screenOptions={({ route }) => ({ headerShown: false, title: words.tabs[route.name] })}
+        layout={({ state, descriptors, children }) => (
+          <Frame title={descriptors[state.routes[state.index]?.key ?? ""]?.options.title ?? ""}>
+            {children}
+          </Frame>
+        )}
       >
         <Tab.Screen name="Dashboard" component={DashboardScreen} />
         <Tab.Screen name="Map" component={MapScreen} />

@@ -1,5 +1,6 @@
 import { FROM_THE_START } from "../domain/drive/state";
 import type { Trip } from "../domain/records/trip";
+import { newTrip } from "../domain/trip/new-trip";
 import { finishOffer, startWindow } from "../domain/trip/phase";
 import { MINUTE } from "../domain/units";
 import { isRecording } from "../stores/log.store";
@@ -57,7 +58,7 @@ export function appointMarshal(
 
     start() {
       const { phase, checklistDone } = log.getState();
-      const { event: published } = event.getState();
+      const { event: published, participant } = event.getState();
       if (
         phase !== "notStarted" ||
         !checklistDone ||
@@ -65,23 +66,7 @@ export function appointMarshal(
       )
         return;
       const startedAt = recorder.begin(FROM_THE_START);
-      records.save({
-        kind: "trip",
-        record: {
-          id: tripId,
-          participantId: tripId,
-          userId,
-          eventId: published.id,
-          state: "active",
-          startedAt,
-          finishedAt: null,
-          retiredAt: null,
-          distanceKm: 0,
-          movingSeconds: 0,
-          stints: [{ recorderId, from: startedAt }],
-          revision: 1,
-        },
-      });
+      records.save({ kind: "trip", record: newTrip(participant, recorderId, startedAt) });
       device.buzz();
     },
 

@@ -17,7 +17,7 @@ export interface Reading extends Pick<Drive, "slowSince" | "underWaySince"> {
   nextLimit: { limitKmh: number; distanceM: number } | null;
 }
 
-const STOPPED_AFTER_MS = 5 * SECOND;
+export const STOPPED_AFTER_MS = 5 * SECOND;
 
 export function readInstruments(roadbook: Roadbook, drive: Drive): Reading | null {
   const { latest, progress } = drive;

@@ -1,3 +1,4 @@
+import { STOPPED_AFTER_MS } from "../drive/reading";
 import type { StageRecord } from "../records/entries";
 import { MINUTE } from "../units";
 
@@ -13,6 +14,10 @@ export function stageToAskAbout(
   return stages.find(({ id, batteryPct }) => {
     if (batteryPct !== null) return false;
     const snoozed = snoozedAt[id];
-    return snoozed === undefined || now - snoozed >= SNOOZE_MS || (stoppedSince ?? 0) > snoozed;
+    return (
+      snoozed === undefined ||
+      now - snoozed >= SNOOZE_MS ||
+      (stoppedSince ?? 0) + STOPPED_AFTER_MS > snoozed
+    );
   });
 }

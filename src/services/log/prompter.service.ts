@@ -50,7 +50,7 @@ export function openPrompter({ vault, device, phone, log, drive }: RallyContext)
     const stopped = stoppedSince(reading, now);
     const dueId = stageToAskAbout(stages, memory.get().snoozedAt, stopped, now)?.id ?? null;
 
-    if (dueId !== promptStageId || stopped !== null || !foreground) attendedAt = now;
+    if (dueId !== promptStageId || reading?.slowSince || !foreground) attendedAt = now;
     if (dueId !== promptStageId) {
       drive.setState({ promptStageId: dueId });
       if (!dueId) detach("clear a notification", device.notifier.cancel("checkpoint"));
