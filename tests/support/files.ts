@@ -1,8 +1,8 @@
+import { execFile } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { execa } from "execa";
 import { onTestFinished } from "vitest";
 
 /** Writes files into a folder that lasts for the test, and returns the way to their paths. */
@@ -14,4 +14,8 @@ export function scratchFiles(files) {
 }
 
 export const npmRun = (script, ...args) =>
-  execa("npm", ["run", "-s", script, "--", ...args], { reject: false, stdin: "ignore" });
+  new Promise((resolve) => {
+    const done = (error, stdout, stderr) =>
+      resolve({ exitCode: error?.code ?? 0, stdout: stdout.trim(), stderr: stderr.trim() });
+    execFile("npm", ["run", "-s", script, "--", ...args], done).stdin.end();
+  });
