@@ -51,7 +51,6 @@ function withoutRepeatedRoads(legs: Leg[]): Leg[] {
 /** A chain is believable if its breaks are short, and none of them leaps from a place where legs meet. */
 function believable(chain: readonly Leg[]): boolean {
   const gaps = gapsOf(chain);
-  if (hasAlternatives(chain)) return false;
   if (gaps.every((km) => km <= 2 * MEET_KM)) return true;
   const lines = chain.map((leg) => ({
     leg,
@@ -76,7 +75,7 @@ function chainOf(file: GeoFile, { lines, exclude = [] }: EventFile["route"]): Le
   const excluded = pick(file, all, exclude);
   const legs = withoutRepeatedRoads(all.filter((leg) => !excluded.includes(leg)));
   const joined = joinByEnds(legs);
-  if (believable(joined)) return joined;
+  if (!hasAlternatives(legs) && believable(joined)) return joined;
   // The segments of one recorded track are in the order they were driven, however long the pauses.
   if (new Set(legs.map(({ line }) => line.where)).size === 1) return legs;
   throw new InputError(

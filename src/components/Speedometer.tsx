@@ -25,7 +25,7 @@ export function Speedometer({ speedKmh, limitKmh, children }: Props): ReactNode 
   const speed = speedKmh === null ? figures.none : figures.number(speedKmh);
   const verdict = limitKmh === null ? words.dashboard.openRoad : words.dashboard.pace[pace];
   return (
-    <Card gap="sm" style={styles[pace]}>
+    <Card gap="sm" style={[styles.card, styles[pace]]}>
       <Line spread>
         <Stack fill>
           <Line
@@ -68,6 +68,7 @@ export function Speedometer({ speedKmh, limitKmh, children }: Props): ReactNode 
 }
 
 const useStyles = themed((colors) => ({
+  card: { flexGrow: 1, justifyContent: "center" },
   clear: {},
   approaching: { backgroundColor: colors.cautionWash, borderColor: colors.caution },
   over: { backgroundColor: colors.dangerWash, borderColor: colors.danger },

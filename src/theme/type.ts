@@ -12,9 +12,9 @@ function face(fontFamily: keyof typeof TYPEFACES, fontSize: number, lineHeight: 
 const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const lettering = {
-  instrument: { ...face("Inter_700Bold", 68, 74), ...tabular, letterSpacing: -2 },
+  instrument: { ...face("Inter_700Bold", 80, 84), ...tabular, letterSpacing: -3 },
   display: { ...face("Inter_700Bold", 36, 44), ...tabular, letterSpacing: -0.7 },
-  headline: { ...face("Inter_700Bold", 28, 34), letterSpacing: -0.5 },
+  headline: { ...face("Inter_700Bold", 24, 30), letterSpacing: -0.3 },
   value: { ...face("Inter_700Bold", 24, 30), ...tabular, letterSpacing: -0.3 },
   title: face("Inter_600SemiBold", 20, 26),
   lead: face("Inter_600SemiBold", 18, 24),

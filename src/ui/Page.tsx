@@ -43,7 +43,9 @@ export function Page({ header, footer, centred, children }: Props): ReactNode {
           { paddingBottom: footer ? space.sm : footroom },
         ]}
       >
-        <Stack gap="md">{children}</Stack>
+        <Stack gap="md" style={!centred && styles.content}>
+          {children}
+        </Stack>
       </ScrollView>
       {footer && <View style={[styles.column, { paddingBottom: footroom }]}>{footer}</View>}
     </KeyboardAvoidingView>

@@ -1,5 +1,10 @@
-import Panel, { BottomSheetScrollView, BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import Panel, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  type BottomSheetFooterProps,
+} from "@gorhom/bottom-sheet";
+import { createContext, use, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,6 +22,8 @@ interface Props {
   onClose: () => void;
   /** It holds typed text, so a stray drag does not close it. */
   held?: boolean;
+  /** Stays in view, above the keyboard, while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,39 +33,56 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-export function Sheet({ title, onClose, held, children }: Props): ReactNode {
+// The library wants a component that never changes, so its content comes through a context.
+const FooterContext = createContext<ReactNode>(null);
+
+function Footer(props: BottomSheetFooterProps): ReactNode {
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={useStyles().footer}>{use(FooterContext)}</View>
+    </BottomSheetFooter>
+  );
+}
+
+export function Sheet({ title, onClose, held, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <GestureHandlerRootView role="dialog" aria-modal aria-label={title} style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <Panel
-        detached
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        topInset={top + space.inset}
-        bottomInset={bottom + space.inset}
-        enablePanDownToClose={!held}
-        keyboardBlurBehavior="restore"
-        animationConfigs={{ duration: motion.slow }}
-        onClose={onClose}
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={styles.panel}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Stack gap="md" style={styles.content}>
-            <Line spread>
-              <Txt kind="value" role="heading">
-                {title}
-              </Txt>
-              <IconButton icon="close" label={words.close} onPress={onClose} />
-            </Line>
-            <InputContext value={SHEET_INPUT}>{children}</InputContext>
-          </Stack>
-        </BottomSheetScrollView>
-      </Panel>
+      <FooterContext value={footer}>
+        <Panel
+          detached
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={top + space.inset}
+          bottomInset={bottom + space.inset}
+          enablePanDownToClose={!held}
+          keyboardBlurBehavior="restore"
+          animationConfigs={{ duration: motion.slow }}
+          onClose={onClose}
+          handleComponent={Handle}
+          footerComponent={footer ? Footer : undefined}
+          backgroundComponent={null}
+          style={styles.panel}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            enableFooterMarginAdjustment={Boolean(footer)}
+          >
+            <Stack gap="md" style={styles.content}>
+              <Line spread>
+                <Txt kind="headline" role="heading">
+                  {title}
+                </Txt>
+                <IconButton icon="close" label={words.close} onPress={onClose} />
+              </Line>
+              <InputContext value={SHEET_INPUT}>{children}</InputContext>
+            </Stack>
+          </BottomSheetScrollView>
+        </Panel>
+      </FooterContext>
     </GestureHandlerRootView>
   );
 }
@@ -77,6 +101,12 @@ const useStyles = themed((colors) => ({
     marginVertical: space.md,
     borderRadius: corner.pill,
     backgroundColor: colors.line,
+  },
+  footer: {
+    padding: space.screen,
+    paddingTop: space.xs,
+    borderRadius: corner.card,
+    backgroundColor: colors.surface,
   },
   content: { paddingHorizontal: space.screen, paddingBottom: space.screen },
 }));

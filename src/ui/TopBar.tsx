@@ -24,7 +24,7 @@ export function TopBar({ title, overline, leading, trailing }: Props): ReactNode
             {overline}
           </Txt>
         )}
-        <Txt kind="value" role="heading">
+        <Txt kind="headline" role="heading">
           {title}
         </Txt>
       </Stack>

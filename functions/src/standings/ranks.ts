@@ -8,7 +8,7 @@ import { inRankOrder } from "../../../src/domain/trip/ranking";
 import { SECOND } from "../../../src/domain/units";
 import { commitIfUnchanged, readIfPresent, readWellFormed } from "../documents";
 
-const RANK_EVERY_MS = 3 * SECOND;
+export const RANK_EVERY_MS = 4 * SECOND;
 
 /** Which invocation has undertaken to rank the event next, and when. */
 const turnSchema = z.object({ dueAt: z.number(), takenBy: z.string() });

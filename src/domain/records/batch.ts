@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { recordId } from "./fields";
 import { derivedId } from "./ids";
-import { trackPointSchema, type Point } from "./trip";
+import type { Point, trackPointSchema } from "./trip";
 
 export const MAX_BATCH_POINTS = 200;
 
@@ -33,11 +33,16 @@ export function batchWrites(
   points: readonly Point[],
 ): DocumentWrite[] {
   const times = points.map(({ ts }) => ts);
-  const markerId = derivedId("batch", recorderId, ...times);
+  const markerId = derivedId("batch", recorderId, times[0] ?? 0, times.length);
   return [
     ...points.map((point) => {
       const id = pointId(recorderId, point.ts);
-      const data = trackPointSchema.encode({ ...point, id, tripId, recorderId });
+      // Encoding through the schema would take a fifth of all the time spent on a fix.
+      const dates = {
+        ts: new Date(point.ts),
+        warnedAt: point.warnedAt && new Date(point.warnedAt),
+      };
+      const data: z.input<typeof trackPointSchema> = { ...point, ...dates, id, tripId, recorderId };
       return { path: `trips/${tripId}/trackPoints/${id}`, data };
     }),
     {

@@ -18,7 +18,7 @@ export const evidenceSchema = z.object({
   kmMark: z.number(),
   /** The limit at the run's peak. */
   limitKmh: z.number(),
-  /** The alert that went with this run, if the phone sounded one. */
+  /** The first alert that went with this run, if the phone sounded one. */
   warnedAt: absentAsNull(instant),
   /** The run and a little either side of it, thinned when it is long. */
   samples: z.array(evidenceSampleSchema),

@@ -33,12 +33,12 @@ type Run = z.output<typeof runSchema>;
 
 export const speedingSchema = z.object({
   leadIn: z.array(evidenceSampleSchema),
-  warnedAt: z.number().nullable(),
+  warnings: z.array(z.number()),
   run: runSchema.nullable(),
 });
 type Speeding = z.output<typeof speedingSchema>;
 
-export const NO_SPEEDING: Speeding = { leadIn: [], warnedAt: null, run: null };
+export const NO_SPEEDING: Speeding = { leadIn: [], warnings: [], run: null };
 
 export interface Offence {
   zoneId: string;
@@ -105,14 +105,16 @@ export function watchSpeeding(
 ): { speeding: Speeding; ended: Offence | null } {
   const { ts, lat, lng, speedKmh, accuracyM } = point;
   const sample = { ts, speedKmh, limitKmh: zone?.limitKmh ?? null, accuracyM };
-  const warnedAt = point.warnedAt ?? before.warnedAt;
+  const warnings = before.warnings
+    .concat(point.warnedAt ?? [])
+    .filter((at) => ts - at <= WARNING_COUNTS_MS);
   const recent = before.leadIn.filter((earlier) => ts - earlier.ts <= LEAD_IN_MS);
   const leadIn = [...recent, sample].slice(-MOST_SAMPLES / 2);
   const unbroken = before.run && ts - before.run.latest.ts <= LONGEST_STEP_MS ? before.run : null;
 
   if (!zone || paceOf(speedKmh, zone.limitKmh) !== "over") {
     return {
-      speeding: { leadIn, warnedAt, run: null },
+      speeding: { leadIn, warnings, run: null },
       ended: offenceOf(before.run, unbroken ? sample : undefined),
     };
   }
@@ -132,9 +134,8 @@ export function watchSpeeding(
       samples: recent,
     },
   };
-  const warning = warnedAt !== null && run.at - warnedAt <= WARNING_COUNTS_MS ? warnedAt : null;
   return {
-    speeding: { leadIn, warnedAt, run: extendRun(run, sample, zone, warning) },
+    speeding: { leadIn, warnings, run: extendRun(run, sample, zone, warnings[0] ?? null) },
     ended: unbroken ? null : offenceOf(before.run),
   };
 }

@@ -78,7 +78,7 @@ export const driving = {
     waiting: "Waiting for position",
     nextLimit: (limitKmh: number, metres: number) =>
       `Next limit ${limitKmh} km/h in ${figures.distance(metres)}`,
-    noNextLimit: "No new limit ahead",
+    noNextLimit: "No new zone coming up",
     done: "Route done",
     offRoute: "Off route",
     nextCheckpoint: "Next checkpoint",

@@ -97,6 +97,7 @@ export const logging = {
     cancelled: "Cancelled",
     sync: { pending: "Pending", failed: "Failed" },
     chart: "Battery against distance",
+    latest: "Jump to latest",
   },
 
   evidence: {
@@ -107,7 +108,7 @@ export const logging = {
     seconds: (seconds: number) => `${Math.round(seconds)} s`,
     arithmetic: (durationS: number, aboveKmh: number | null, points: number) =>
       `${durationS} s above ${aboveKmh === null ? "the tolerance" : `${aboveKmh} km/h`}: ${figures.count(points, "point")}`,
-    rule: `One point for each started ${SECONDS_PER_POINT} s.`,
+    rule: `One point for each started ${SECONDS_PER_POINT} seconds.`,
     byOrganiser: (points: number) => `Added by the organiser: ${figures.count(points, "point")}`,
     when: "When",
     where: "Where",

@@ -40,7 +40,11 @@ export function BeforeStart(): ReactNode {
         />
       }
     >
-      <Card centred gap="sm" style={{ paddingVertical: space.xxl }}>
+      <Card
+        centred
+        gap="sm"
+        style={{ flexGrow: 1, justifyContent: "center", paddingVertical: space.xxl }}
+      >
         {window === "closed" ? (
           <>
             <Txt kind="title" centred>

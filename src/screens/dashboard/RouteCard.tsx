@@ -57,7 +57,7 @@ export function RouteCard(): ReactNode {
   const offRoute = useDrive(({ reading }) => reading?.offRoute);
   const next = useNextCheckpoint();
   return (
-    <Card gap="sm">
+    <Card>
       <Line spread>
         <Txt kind="caption" ink="muted">
           {dashboard.done}

@@ -9,9 +9,10 @@ import { Button } from "../../ui/Button";
 import { Callout } from "../../ui/Callout";
 import { Line } from "../../ui/Stack";
 
-function BreakTimer({ startAt }: { startAt: number }): ReactNode {
-  const title = useDrive(({ now }) => words.dashboard.onBreak(now - startAt));
-  return <Callout tone="accent" icon="break" title={title} />;
+export function BreakTimer(): ReactNode {
+  const resting = useLog(runningBreak);
+  const title = useDrive(({ now }) => resting && words.dashboard.onBreak(now - resting.startAt));
+  return title && <Callout tone="accent" icon="break" title={title} />;
 }
 
 export function TripActions(): ReactNode {
@@ -39,7 +40,6 @@ export function TripActions(): ReactNode {
           onPress={() => navigation.navigate("FinishEarly")}
         />
       )}
-      {resting && <BreakTimer startAt={resting.startAt} />}
       <Line wrap>
         <Button
           fill

@@ -12,7 +12,7 @@ import { Txt } from "../../ui/Txt";
 import { Advisories } from "../banners/Advisories";
 import { AverageTile, DistanceTile, RankTile, RemainingTile } from "./LiveTiles";
 import { RouteCard } from "./RouteCard";
-import { TripActions } from "./TripActions";
+import { BreakTimer, TripActions } from "./TripActions";
 
 function NextLimit(): ReactNode {
   const sentence = useDrive(
@@ -36,6 +36,7 @@ export function UnderWay(): ReactNode {
   useFocusEffect(useRuntime().device.keepAwake);
   return (
     <Page footer={<TripActions />}>
+      <BreakTimer />
       <LiveSpeed>
         <NextLimit />
       </LiveSpeed>

@@ -54,29 +54,31 @@ export function EntrySheet<Values extends FieldValues>({
     setStep("done");
   }
 
+  const footer =
+    step === "discard" || step === "delete" ? (
+      <Question
+        question={words.form[`${step}Question`]}
+        confirm={words.form[step]}
+        onConfirm={confirm}
+        onKeep={() => setStep("editing")}
+      />
+    ) : (
+      <Line wrap>
+        {onDelete && (
+          <Button
+            look="danger"
+            icon="delete"
+            label={words.form.delete}
+            onPress={() => setStep("delete")}
+          />
+        )}
+        <Button fill label={saveLabel} onPress={save} />
+      </Line>
+    );
+
   return (
-    <Sheet title={title} held={isDirty} onClose={dismiss}>
+    <Sheet title={title} held={isDirty} footer={footer} onClose={dismiss}>
       {children}
-      {step === "discard" || step === "delete" ? (
-        <Question
-          question={words.form[`${step}Question`]}
-          confirm={words.form[step]}
-          onConfirm={confirm}
-          onKeep={() => setStep("editing")}
-        />
-      ) : (
-        <Line wrap>
-          {onDelete && (
-            <Button
-              look="danger"
-              icon="delete"
-              label={words.form.delete}
-              onPress={() => setStep("delete")}
-            />
-          )}
-          <Button fill label={saveLabel} onPress={save} />
-        </Line>
-      )}
     </Sheet>
   );
 }

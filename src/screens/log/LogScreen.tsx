@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { memo, type ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { memo, useRef, type ReactNode } from "react";
 
 import { BatteryChart } from "../../components/log/BatteryChart";
 import { MilestoneRow } from "../../components/log/MilestoneRow";
@@ -9,6 +9,7 @@ import { useTimeline } from "../../hooks/useTimeline";
 import { useSyncOf } from "../../hooks/useUploads";
 import { words } from "../../i18n";
 import { space } from "../../theme/metrics";
+import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { useFootroom } from "../../ui/Page";
 import { StopChoices } from "./StopChoices";
@@ -50,13 +51,17 @@ const LogRow = memo(function LogRow({
   );
 });
 
+const ROWS_ON_TWO_SCREENS = 12;
+
 export function LogScreen(): ReactNode {
+  const list = useRef<FlashListRef<Milestone>>(null);
   const { timeline, energy } = useTimeline();
   const paddingBottom = useFootroom();
   if (timeline.length === 0)
     return <EmptyState icon="log" title={words.log.empty} body={words.log.emptyBody} />;
   return (
     <FlashList
+      ref={list}
       testID="timeline"
       tabIndex={0}
       data={timeline}
@@ -65,7 +70,19 @@ export function LogScreen(): ReactNode {
       renderItem={({ item, index }) => (
         <LogRow milestone={item} last={index === timeline.length - 1} />
       )}
-      ListHeaderComponent={<BatteryChart readings={energy.readings} />}
+      ListHeaderComponent={
+        <>
+          <BatteryChart readings={energy.readings} />
+          {timeline.length > ROWS_ON_TWO_SCREENS && (
+            <Button
+              look="quiet"
+              height="least"
+              label={words.log.latest}
+              onPress={() => list.current?.scrollToEnd({ animated: false })}
+            />
+          )}
+        </>
+      }
       contentContainerStyle={{
         paddingHorizontal: space.screen,
         paddingTop: space.sm,
