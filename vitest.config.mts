@@ -4,8 +4,6 @@ const withEmulators = {
   globalSetup: "tests/support/emulators.setup.ts",
   hookTimeout: 120_000,
   expect: { poll: { timeout: 60_000, interval: 100 } },
-  // The emulators share the machine's cores with the tests.
-  fileParallelism: false,
 };
 
 export default defineConfig({

@@ -13,7 +13,14 @@ import { setupSchema } from "./control/protocol";
 import { emulatedBackend } from "./emulators/backend";
 import { createHandset, standInPhone } from "./phone/stand-in";
 import { Bench } from "./simulator/Bench";
-import { startSimulator } from "./simulator/simulator";
+import { startSimulator, type Simulator } from "./simulator/simulator";
+
+declare global {
+  interface Window {
+    /** The browser tests and benchmarks work the simulator through this. */
+    simulator: Simulator;
+  }
+}
 
 // The sheets' text input asks for this, and react-native-web has it only under its old name.
 Object.assign(TextInput.State, {
@@ -32,8 +39,7 @@ async function boot(root: HTMLElement): Promise<void> {
   wireSignal(handset, backend);
   const runtime = createRuntime(phone.device, createApi(backend));
   const simulator = await startSimulator(handset, phone, runtime);
-  // The browser tests work the simulator through this.
-  Object.assign(window, { simulator });
+  window.simulator = simulator;
 
   createRoot(root).render(
     <Bench simulator={simulator}>

@@ -3,21 +3,31 @@ import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { SharedFile, Shelf, ShelfName } from "../../src/device/device";
+import type { Disk } from "../phone/memory-shelves";
+
+// A browser allows about 5 MB, which a day's track would fill, so that is kept compressed.
+const pack = (shelf: string, value: string): string =>
+  shelf === "track" ? strFromU8(deflateSync(strToU8(value)), true) : value;
+const unpack = (shelf: string, value: string): string =>
+  shelf === "track" ? strFromU8(inflateSync(strToU8(value, true))) : value;
+
+/** Another stand-in's disk as the browser's would hold it. */
+export function browserEntries(disk: Disk): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(disk).flatMap(([name, shelf]) =>
+      [...shelf].map(([key, value]) => [`${name}:${key}`, pack(name, value)]),
+    ),
+  );
+}
 
 export function browserShelf(name: ShelfName): Shelf {
   const prefix = `${name}:`;
-  // A browser allows about 5 MB, which a day's track fills.
-  const packed = name === "track";
   return {
     get(key) {
-      const value = localStorage.getItem(prefix + key) ?? undefined;
-      return packed && value ? strFromU8(inflateSync(strToU8(value, true))) : value;
+      const value = localStorage.getItem(prefix + key);
+      return value === null ? undefined : unpack(name, value);
     },
-    set: (key, value) =>
-      localStorage.setItem(
-        prefix + key,
-        packed ? strFromU8(deflateSync(strToU8(value)), true) : value,
-      ),
+    set: (key, value) => localStorage.setItem(prefix + key, pack(name, value)),
     remove: (key) => localStorage.removeItem(prefix + key),
     keys: () =>
       Object.keys(localStorage).flatMap((key) =>

@@ -12,6 +12,7 @@ import type { EmulatorPorts } from "../emulators/address";
 import { emulatedBackend } from "../emulators/backend";
 import { emptyDisk, shelvesOn, type Disk } from "./memory-shelves";
 import { createHandset, standInPhone, type Handset } from "./stand-in";
+import { whenOpen } from "./when-open";
 
 /** The real app, without screens, signed in to the emulators. */
 export interface HeadlessPhone {
@@ -23,19 +24,6 @@ export interface HeadlessPhone {
   drive: (fixes: Iterable<Fix>) => Promise<void>;
   /** Ends the app abruptly. Its disk can be given to another. */
   kill: () => Promise<void>;
-}
-
-export function whenOpen({ session: { store } }: Runtime): Promise<Rally> {
-  return new Promise((resolve, reject) => {
-    function look(): void {
-      const { gate } = store.getState();
-      if (gate.name === "open") resolve(gate.rally);
-      if (gate.name === "failed" || gate.name === "notRegistered")
-        reject(new Error(JSON.stringify(gate)));
-    }
-    store.subscribe(look);
-    look();
-  });
 }
 
 export async function headlessPhone(

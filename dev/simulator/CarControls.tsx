@@ -11,6 +11,11 @@ export function CarControls({ simulator }: { simulator: Simulator }): ReactNode 
   const nextCheckpointKm = (): number | undefined =>
     simulator.roadbook()?.course.checkpoints.find(({ kmMark }) => kmMark > car.km)?.kmMark;
 
+  function rushTo(goalKm?: number): void {
+    simulator.play(goalKm);
+    void simulator.advance();
+  }
+
   function load(file: File | undefined): void {
     setLoading(file ? "Laying an event along it…" : "");
     file
@@ -45,20 +50,10 @@ export function CarControls({ simulator }: { simulator: Simulator }): ReactNode 
         </select>
       </div>
       <div>
-        {Object.entries({
-          ...(!tape && { "Drive to next checkpoint": nextCheckpointKm }),
-          "Drive to the finish": () => undefined,
-        }).map(([label, goalKm]) => (
-          <button
-            key={label}
-            onClick={() => {
-              simulator.play(goalKm());
-              void simulator.advance();
-            }}
-          >
-            {label}
-          </button>
-        ))}
+        {!tape && (
+          <button onClick={() => rushTo(nextCheckpointKm())}>Drive to next checkpoint</button>
+        )}
+        <button onClick={() => rushTo()}>Drive to the finish</button>
       </div>
       {!tape && (
         <label>

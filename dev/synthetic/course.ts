@@ -1,4 +1,5 @@
 import { measureRoute } from "../../organiser/course/measure";
+import type { EventPlan } from "../../organiser/course/plan";
 import type { Course } from "../../src/domain/course/course";
 import { lengthOf, positionAtKm, type Route } from "../../src/domain/course/route";
 import { shifted } from "../../src/domain/geometry";
@@ -32,6 +33,8 @@ export const REFERENCE_EVENT: EventSize = {
   zones: 300,
   cars: 120,
 };
+/** What one car stores over the reference event. */
+export const REFERENCE_POINTS = 80_000;
 export const TENFOLD_EVENT: EventSize = {
   lengthKm: 15_000,
   routePoints: 300_000,
@@ -102,4 +105,35 @@ export function generateCourse(size: EventSize, seed: number, eventId = "generat
     };
   });
   return { route, checkpoints: spacedCheckpoints(route, size.checkpoints, eventId), speedZones };
+}
+
+export function planOf(
+  { route, checkpoints, speedZones }: Course,
+  id: string,
+  cars: number,
+): EventPlan {
+  return {
+    id,
+    name: `Generated ${id}`,
+    startAt: Date.now(),
+    startWindowMin: 24 * 60,
+    route,
+    checkpoints,
+    zones: speedZones.map((zone) => ({
+      name: zone.id,
+      limitKmh: zone.limitKmh,
+      rings: [zone.polygon],
+    })),
+    entrants: Array.from({ length: cars }, (_, index) => ({
+      carNumber: index + 1,
+      displayName: `Crew ${index + 1}`,
+      email: emailOf(id, index + 1),
+      vehicleModel: "Generated car",
+    })),
+    warnings: [],
+  };
+}
+
+export function emailOf(eventId: string, carNumber: number): string {
+  return `${eventId}-${carNumber}@longwatt.test`;
 }

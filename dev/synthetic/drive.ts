@@ -2,7 +2,7 @@ import type { Course } from "../../src/domain/course/course";
 import { openRoadbook } from "../../src/domain/course/roadbook";
 import type { Fix } from "../../src/domain/drive/fix";
 import { shifted } from "../../src/domain/geometry";
-import { SECOND } from "../../src/domain/units";
+import { HOUR, SECOND } from "../../src/domain/units";
 import { afterOneSecond, brakingSpeed, easedTowards, fixOf, speedForLimits, type Car } from "./car";
 import { seededDice } from "./dice";
 
@@ -48,6 +48,14 @@ export function* generateDrive(
       );
     }
     car = { km: car.km, speedKmh: 0 };
-    for (let second = 0; second < stopSeconds; second++) yield nextFix();
+    for (let second = 0; second < (stopKm < roadbook.lengthKm ? stopSeconds : 1); second++)
+      yield nextFix();
   }
+}
+
+/** The whole course in 24 hours: whatever time the driving leaves is spent at the checkpoints. */
+export function generateDay(course: Course, seed: number, startAt: number): Fix[] {
+  const drivingS = [...generateDrive(course, { seed, startAt, stopSeconds: 0 })].length;
+  const stopSeconds = ((24.1 * HOUR) / SECOND - drivingS) / course.checkpoints.length;
+  return [...generateDrive(course, { seed, startAt, stopSeconds })];
 }

@@ -172,14 +172,14 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await app.milestone("penalty").click();
       await see("evidence", "above 53 km/h");
       await app.tap("Close");
-      await page.getByTestId("timeline").evaluate((list) => list.scrollTo(0, 1e5));
+      await page.getByTestId("timeline").evaluate((list) => (list.scrollTop = 1e5));
       await see("log-stop", "Charge or break?");
       await app.tap("Charge");
       await app.fill({ "Battery before": "55", "Battery after": "35" });
       await app.tap("Save");
       await see("charge", "Cannot be less");
       await app.save({ "Battery after": "85", "Energy added (optional)": "5.6" });
-      await page.getByTestId("timeline").evaluate((list) => list.scroll(0, 0));
+      await page.getByTestId("timeline").evaluate((list) => (list.scrollTop = 0));
       await see("log", "Battery against distance");
 
       await app.tab("Dashboard");

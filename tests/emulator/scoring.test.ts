@@ -86,12 +86,10 @@ test.each([1, 2, 3])(
     await scored(car);
     expect(replayed.offences.length).toBeGreaterThan(0);
     expect(await penaltiesOf(car)).toMatchObject(replayed.offences);
-    await expect
-      .poll(rowOf(car))
-      .toMatchObject({
-        kmDone: reportOf(replayed).progressKm,
-        penaltyPoints: sumOf(replayed.offences, ({ points }) => points),
-      });
+    await expect.poll(rowOf(car)).toMatchObject({
+      kmDone: reportOf(replayed).progressKm,
+      penaltyPoints: sumOf(replayed.offences, ({ points }) => points),
+    });
   },
 );
 
@@ -140,11 +138,9 @@ test("rescoring keeps the organiser's penalties, and a void covers its run howev
   await upload(car, points.filter(isLate));
   await rescoreTrip(server().db, car.id);
   expect(await penaltiesOf(car)).toEqual(before);
-  await expect
-    .poll(rowOf(car))
-    .toMatchObject({
-      penaltyPoints: 50 + sumOf(offences, ({ points }) => points) - longest.points,
-    });
+  await expect.poll(rowOf(car)).toMatchObject({
+    penaltyPoints: 50 + sumOf(offences, ({ points }) => points) - longest.points,
+  });
 });
 
 test("a malformed zone, point, marker or participant is logged by id and field, and stops nothing", async () => {
