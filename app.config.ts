@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withAppDelegate } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -27,6 +28,27 @@ const UNUSED_PERMISSIONS = [
   "com.google.android.c2dm.permission.RECEIVE",
 ];
 
+const LAUNCHED = "    return super.application(application, didFinishLaunchingWithOptions";
+const EXCLUDE_FROM_BACKUP = `    var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var noBackup = URLResourceValues()
+    noBackup.isExcludedFromBackup = true
+    try? documents.setResourceValues(noBackup)
+
+`;
+
+/** iOS has no setting for this. A restored backup would carry the track, and pose as the same recorder. */
+function withoutIosBackup(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (project) => {
+    const delegate = project.modResults;
+    if (!delegate.contents.includes(LAUNCHED))
+      throw new Error("Expo's AppDelegate has changed: update withoutIosBackup.");
+    delegate.contents = delegate.contents
+      .replace(EXCLUDE_FROM_BACKUP, "")
+      .replace(LAUNCHED, EXCLUDE_FROM_BACKUP + LAUNCHED);
+    return project;
+  });
+}
+
 function setting(name: string): string | undefined {
   return process.env[name]?.trim() || undefined;
 }
@@ -40,7 +62,7 @@ export default function configure(): ExpoConfig {
   const applicationId = setting("APPLICATION_ID") ?? "app.longwatt.driver";
   const mapKeys = { android: setting("MAPS_ANDROID_KEY"), ios: setting("MAPS_IOS_KEY") };
 
-  return {
+  return withoutIosBackup({
     name: "Longwatt",
     slug: "longwatt",
     version,
@@ -129,5 +151,5 @@ export default function configure(): ExpoConfig {
       mapPlatforms: Object.entries(mapKeys).flatMap(([platform, key]) => (key ? platform : [])),
       eas: { projectId: setting("EAS_PROJECT_ID") },
     },
-  };
+  });
 }

@@ -48,6 +48,8 @@ export function createRuntime(device: Device, api: Api): Runtime {
 
     deliver(fixes) {
       const { gate } = session.store.getState();
+      // An event that is still loading has already decided whether location is wanted.
+      if (gate.name === "loading") return Promise.resolve();
       if (gate.name !== "open") return device.locator.stop();
       gate.rally.takeFixes(fixes);
       return heartbeat();

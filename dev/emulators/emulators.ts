@@ -1,5 +1,5 @@
 import { appendFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
+import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
 import getPort from "get-port";
@@ -69,8 +69,6 @@ export async function startEmulators({
         npm_config_offline: "true",
         METADATA_SERVER_DETECTION: "none",
         FUNCTIONS_DISCOVERY_TIMEOUT: "60",
-        // The emulator starts a process for each invocation under way, by default up to 50.
-        FUNCTIONS_EMULATOR_PARALLEL: String(Math.max(4, availableParallelism())),
       },
       ready: /All emulators ready/,
       onLine: (line) => appendFileSync(logPath, `${line}\n`),

@@ -11,7 +11,7 @@ import { eraseDriver } from "./deletion";
 import { readWellFormed, reportMalformed } from "./documents";
 import { scoreBatch, scoreTrip } from "./scoring/score-trip";
 import { entrySchema, withdrawUnlessEntered } from "./standings/entry";
-import { rankSoon } from "./standings/ranks";
+import { bookTurn, takeTurn } from "./standings/ranks";
 import { refreshStanding } from "./standings/standing";
 
 // Events come at least once and in any order, so each handler works from what is stored now.
@@ -65,7 +65,7 @@ export const onParticipant = onDocumentWritten(
 
 export const onRow = onDocumentWritten(
   { ...quick, document: "leaderboard/{id}" },
-  async ({ data, id }) => {
+  async ({ data }) => {
     if (
       !changed(
         data,
@@ -82,8 +82,13 @@ export const onRow = onDocumentWritten(
     const rows = readWellFormed(z.object({ eventId: z.string() }), [data.before, data.after]);
     const changedAt = data.after.updateTime?.toMillis() ?? Date.now();
     for (const eventId of new Set(rows.map((row) => row.eventId)))
-      await rankSoon(db, eventId, changedAt, id);
+      await bookTurn(db, eventId, changedAt);
   },
+);
+
+export const onTurn = onDocumentWritten(
+  { ...quick, document: "events/{eventId}/ranking/turn" },
+  ({ data, params }) => takeTurn(db, params.eventId, data?.after),
 );
 
 export const onDeletionRequest = onDocumentCreated(

@@ -54,6 +54,9 @@ export function placeCheckpoints(
       problems.error(where, "it is nowhere near the route. Are lat and lng swapped?");
       continue;
     }
+    if (lat !== undefined && Math.abs((km ?? visit.km) - visit.km) > VISIT_KM) {
+      problems.error(where, `its position is at km ${visit.km.toFixed(1)}, not km ${km}`);
+    }
     if (visit.offM > radiusM)
       problems.warn(
         `Checkpoint "${name}" is ${Math.round(visit.offM)} m off the route, outside its radius of ${radiusM} m.`,

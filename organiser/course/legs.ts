@@ -13,6 +13,7 @@ export interface Leg {
 
 /** Ends closer than this are taken to meet. */
 export const MEET_KM = 0.25;
+const ROUND_TRIP_KM = 3;
 
 export function legsOf(lines: readonly GeoLine[]): Leg[] {
   return lines.flatMap((line, index) => {
@@ -61,6 +62,19 @@ export function inGivenOrder(legs: readonly Leg[]): Leg[] {
   return chain;
 }
 
+/** A chain runs the way that most of its legs were drawn, and a round trip begins with the file's first. */
+function fromItsStart(chain: Leg[]): Leg[] {
+  const backwards = chain.filter(({ reversed }) => reversed).length > chain.length / 2;
+  const legs = backwards ? chain.map(turned).reverse() : chain;
+  const [head, tail] = [legs[0], legs.at(-1)];
+  const numbers = legs.map(({ number }) => number);
+  const first =
+    head && tail && kmBetween(tail.end, head.start) <= ROUND_TRIP_KM
+      ? numbers.indexOf(Math.min(...numbers))
+      : 0;
+  return [...legs.slice(first), ...legs.slice(0, first)];
+}
+
 /** Grows a chain from the first leg, always by the nearest end. Ties go to file order and drawn direction. */
 export function joinByEnds(legs: readonly Leg[]): Leg[] {
   const chain = legs.slice(0, 1);
@@ -82,5 +96,5 @@ export function joinByEnds(legs: readonly Leg[]): Leg[] {
     else chain.unshift(best.leg);
     loose = loose.filter(({ number }) => number !== best.leg.number);
   }
-  return chain;
+  return fromItsStart(chain);
 }

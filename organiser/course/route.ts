@@ -20,6 +20,8 @@ const positionsOf = ({ line, reversed }: Leg): Position[] =>
   reversed ? line.positions.toReversed() : line.positions;
 const kmOf = (leg: Leg): number => lengthOf(measureRoute(leg.line.positions));
 
+const spansKm = (chain: readonly Leg[]): number => sumOf(gapsOf(chain), (km) => km);
+
 function pick(file: GeoFile, legs: readonly Leg[], choices: readonly (string | number)[]): Leg[] {
   return choices.flatMap((choice) => {
     const matches = legs.filter(({ number, line }) => choice === number || choice === line.name);
@@ -42,9 +44,13 @@ function withoutRepeatedRoads(legs: Leg[]): Leg[] {
   const tracks = legs.filter(({ line }) => line.properties._gpxType !== "rte");
   if (tracks.length === legs.length) return legs;
   const passesNear = indexRoute(measureRoute(tracks.flatMap(positionsOf)));
-  const onTrack = ({ line: { positions } }: Leg): boolean =>
-    positions.filter((position) => passesNear(position, 2000 * MEET_KM).length > 0).length >=
-    0.9 * positions.length;
+  function onTrack({ line: { positions } }: Leg): boolean {
+    const passes = positions
+      .map((position) => passesNear(position, 2000 * MEET_KM))
+      .filter(({ length }) => length > 0);
+    const sameWay = (passes[0]?.[0]?.km ?? 0) < (passes.at(-1)?.at(-1)?.km ?? 0);
+    return sameWay && passes.length >= 0.9 * positions.length;
+  }
   return legs.filter((leg) => tracks.includes(leg) || !onTrack(leg));
 }
 
@@ -66,7 +72,7 @@ function believable(chain: readonly Leg[]): boolean {
       (touchesAnother(leg.start, leg) || touchesAnother(before.end, before))
     );
   });
-  return !leapsToBranch && sumOf(gaps, (km) => km) <= sumOf(chain, kmOf) / 4;
+  return !leapsToBranch && spansKm(chain) <= sumOf(chain, kmOf) / 4;
 }
 
 function chainOf(file: GeoFile, { lines, exclude = [] }: EventFile["route"]): Leg[] {
@@ -74,8 +80,13 @@ function chainOf(file: GeoFile, { lines, exclude = [] }: EventFile["route"]): Le
   if (lines) return inGivenOrder(pick(file, all, lines));
   const excluded = pick(file, all, exclude);
   const legs = withoutRepeatedRoads(all.filter((leg) => !excluded.includes(leg)));
-  const joined = joinByEnds(legs);
-  if (!hasAlternatives(legs) && believable(joined)) return joined;
+  const [given, joined] = [inGivenOrder(legs), joinByEnds(legs)];
+  const chain =
+    !hasAlternatives(legs) &&
+    (spansKm(given) <= spansKm(joined) + MEET_KM ? [given, joined] : [joined, given]).find(
+      believable,
+    );
+  if (chain) return chain;
   // The segments of one recorded track are in the order they were driven, however long the pauses.
   if (new Set(legs.map(({ line }) => line.where)).size === 1) return legs;
   throw new InputError(

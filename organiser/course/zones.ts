@@ -20,6 +20,8 @@ export interface PlannedZone {
 }
 
 const HALF_WIDTH_M = 40;
+/** A number on its own, unless it is a road's ("B 30"), a km mark or a drawing program's counter. */
+const BARE_NUMBER = /(?<![\w.,#]|\b(?:[a-z]|km|no|nr|route|polygon)\.? )\d+(\.0+)?(?![\w.,])/gi;
 const LIMIT_PROPERTY = /^(limit|speed|speedlimit|maxspeed)(kmh|kph)?$/;
 
 /** A zone is stored as one ring, so each hole hangs from the outline by a bridge of no width. */
@@ -36,7 +38,7 @@ export function singleRing({ rings }: PlannedZone): Position[] {
 /** "50 km/h" anywhere in the text, or its only number if that could be a limit: "Zone 2" has none. */
 function limitIn(text: string, certain: boolean): number | undefined {
   const withUnit = /(?<![\d.,])(\d+)\s*(km\/?h|kph)/i.exec(text)?.[1];
-  const numbers = (text.match(/(?<![\w.,])\d+(\.0+)?(?![\w.,])/g) ?? [])
+  const numbers = (text.match(BARE_NUMBER) ?? [])
     .map(Number)
     .filter((value) => certain || (value % 5 === 0 && value >= 20));
   const limit = withUnit
@@ -58,9 +60,13 @@ export function zonesFromFile(
   problems: Problems,
 ): PlannedZone[] {
   if (file.areas.length === 0) problems.error(file.name, "there is no polygon in it");
+  const names = new Set(file.areas.map(({ name }) => name));
+  // "Zone 20" after "Zone 19".
+  const isCounter = (name: string): boolean =>
+    /\d$/.test(name) && names.has(name.replace(/\d+$/, (number) => String(Number(number) - 1)));
   const byName = new Map(Object.entries(given.limits ?? {}));
   for (const name of byName.keys()) {
-    if (!file.areas.some((area) => area.name === name))
+    if (!names.has(name))
       problems.error(
         file.name,
         `there is no polygon "${name}", which the event file gives a limit`,
@@ -74,7 +80,9 @@ export function zonesFromFile(
     const written = property === undefined ? undefined : JSON.stringify(property);
     const limitKmh =
       byName.get(name) ??
-      (written ? limitIn(written, true) : (limitIn(name, false) ?? given.limitKmh));
+      (written
+        ? limitIn(written, true)
+        : (limitIn(isCounter(name) ? "" : name, false) ?? given.limitKmh));
     if (limitKmh !== undefined) return { name: name || where, limitKmh, rings };
     problems.error(
       where,

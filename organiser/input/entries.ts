@@ -14,8 +14,14 @@ export interface Entrant {
   vehicleModel: string;
 }
 
+const NUMBER = ["number", "no", "nr", "#"];
 const HEADINGS = {
-  car: ["car number", "car no", "car #", "start number", "car", "number", "no", "#"],
+  car: [
+    ...["car", "start", "race"].flatMap((kind) => NUMBER.map((word) => `${kind} ${word}`)),
+    "bib",
+    "car",
+    ...NUMBER,
+  ],
   name: ["display name", "name", "driver name", "driver", "full name", "team name", "team"],
   email: ["email", "email address", "mail"],
   vehicle: ["vehicle", "vehicle model", "car model", "model"],

@@ -45,12 +45,14 @@ export function createEventApi({ lite }: Backend): EventApi {
   return {
     async readEnrolments(userId) {
       const participants = await source.readAll("participants", { userId }, participantSchema);
-      return Promise.all(
-        participants.map(async (participant) => ({
-          participant,
-          event: await source.readEvent(participant.eventId),
-        })),
+      const events = await withinDeadline(
+        Promise.all(participants.map(({ eventId }) => getDoc(doc(lite, "events", eventId)))),
       );
+      // An old event that its organiser has deleted must not keep the driver out of today's.
+      return participants.flatMap((participant, index) => {
+        const event = events[index];
+        return event?.exists() ? { participant, event: readDocument(eventSchema, event) } : [];
+      });
     },
     readCourse: (event) => downloadCourse(source, event),
   };

@@ -21,7 +21,7 @@ import {
   type Trip,
 } from "../domain/records/trip";
 import type { Backend } from "./backend";
-import { withinDeadline } from "./failures";
+import { codeOf, withinDeadline } from "./failures";
 
 /** A trip as the server has it, for a phone that did not record it. */
 interface TripHistory {
@@ -56,8 +56,11 @@ export function createHistoryApi({ lite }: Backend): HistoryApi {
   }
 
   async function history(tripId: string): Promise<TripHistory | null> {
-    const trip = await getDoc(doc(lite, "trips", tripId));
-    if (!trip.exists()) return null;
+    // The rules refuse this read once the organiser has removed the car.
+    const trip = await getDoc(doc(lite, "trips", tripId)).catch((error: unknown) => {
+      if (codeOf(error) !== "permission-denied") throw error;
+    });
+    if (!trip?.exists()) return null;
     const [row, [lastPoint], ...byKind] = await Promise.all([
       getDoc(doc(lite, "leaderboard", tripId)),
       points(tripId, orderBy("ts", "desc"), limit(1)),

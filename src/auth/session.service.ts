@@ -23,7 +23,10 @@ export interface Session {
   signIn: (email: string, password: string) => Promise<string | null>;
   sendReset: (email: string) => Promise<string | null>;
   signOut: () => Promise<void>;
-  /** Goes to sign-in after a lost login. The account's records stay, unseen, until it is back. */
+  /**
+   * Goes to sign-in after a lost login. The account's records stay, unseen, until it is back,
+   * unless their deletion was asked for.
+   */
   switchAccount: () => void;
   reload: () => void;
   linger: () => Unsubscribe;
@@ -155,7 +158,10 @@ export function openSession(app: AppContext): Session {
     },
 
     switchAccount() {
-      if (!login) leaveFor({ name: "signedOut" });
+      const open = rally();
+      if (login || !open) return;
+      if (open.log.getState().deletion === "queued") detach("sign out", erase(ownerOf(open)));
+      leaveFor({ name: "signedOut" });
     },
 
     reload() {

@@ -3,12 +3,12 @@ import { nativeApplicationVersion } from "expo-application";
 import * as Battery from "expo-battery";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Speech from "expo-speech";
 import { AppState, Linking } from "react-native";
 
 import { SECOND } from "../domain/units";
 import type { Device } from "./device";
+import { keepAwake } from "./keep-awake";
 import { locator } from "./locator";
 import { createNotifier } from "./notifier";
 import { forgetShared, share } from "./sharing";
@@ -34,6 +34,7 @@ export function createPhone(projectId: string): Device {
     everySecond: (listener) => void setInterval(listener, SECOND),
     newId: randomUUID,
     openShelf,
+    keepAwake,
     locator,
     notifier: createNotifier(),
     share,
@@ -66,11 +67,5 @@ export function createPhone(projectId: string): Device {
       void Speech.stop().then(() =>
         Speech.speak(text, { language: "en", useApplicationAudioSession: false }),
       ),
-
-    keepAwake() {
-      const tag = randomUUID();
-      const held = activateKeepAwakeAsync(tag);
-      return () => void held.then(() => deactivateKeepAwake(tag));
-    },
   };
 }

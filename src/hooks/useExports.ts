@@ -15,7 +15,7 @@ export function useExports(): Record<"shareTrack" | "shareLog", () => Promise<vo
   }));
   return {
     async shareTrack() {
-      await history.completeTrack();
+      await history.complete();
       const parts = gpxParts(`${name}, ${words.profile.car(carNumber)}`, history.points());
       await device.share({
         name: `car-${carNumber}-track.gpx`,

@@ -104,11 +104,17 @@ export function openRally(app: AppContext, enrolment: Enrolment): Rally {
     detach("update the course", eventFeed.updateCourse());
   }
 
+  const completeHistory = (): void =>
+    detach("fetch what other phones recorded", history.complete());
+  stores.log.subscribe(({ phase }, before) => {
+    if (before.phase === "elsewhere" && phase !== before.phase) completeHistory();
+  });
+
   function resume(): void {
     outbox.hurry();
     if (!signedIn) return;
     catchUp();
-    detach("download the earlier track", history.completeTrack());
+    completeHistory();
   }
 
   function reconnect(): void {

@@ -3,8 +3,9 @@ import Panel, {
   BottomSheetScrollView,
   BottomSheetTextInput,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useRef, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,8 +15,9 @@ import { themed } from "../theme/look";
 import { corner, motion, size, space, stroke } from "../theme/metrics";
 import { InputContext } from "./Field";
 import { IconButton } from "./IconButton";
-import { Line, Stack } from "./Stack";
+import { Line } from "./Stack";
 import { Txt } from "./Txt";
+import { useFocusInView } from "./useFocusInView";
 
 interface Props {
   title: string;
@@ -47,6 +49,9 @@ function Footer(props: BottomSheetFooterProps): ReactNode {
 export function Sheet({ title, onClose, held, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  useFocusInView(scroller, content);
   return (
     <GestureHandlerRootView role="dialog" aria-modal aria-label={title} style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -68,10 +73,11 @@ export function Sheet({ title, onClose, held, footer, children }: Props): ReactN
           style={styles.panel}
         >
           <BottomSheetScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             enableFooterMarginAdjustment={Boolean(footer)}
           >
-            <Stack gap="md" style={styles.content}>
+            <View ref={content} collapsable={false} style={styles.content}>
               <Line spread>
                 <Txt kind="headline" role="heading">
                   {title}
@@ -79,7 +85,7 @@ export function Sheet({ title, onClose, held, footer, children }: Props): ReactN
                 <IconButton icon="close" label={words.close} onPress={onClose} />
               </Line>
               <InputContext value={SHEET_INPUT}>{children}</InputContext>
-            </Stack>
+            </View>
           </BottomSheetScrollView>
         </Panel>
       </FooterContext>
@@ -108,5 +114,5 @@ const useStyles = themed((colors) => ({
     borderRadius: corner.card,
     backgroundColor: colors.surface,
   },
-  content: { paddingHorizontal: space.screen, paddingBottom: space.screen },
+  content: { gap: space.md, paddingHorizontal: space.screen, paddingBottom: space.screen },
 }));

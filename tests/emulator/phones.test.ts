@@ -92,7 +92,7 @@ test("a second phone takes over, the first hears of it, and the track is whole",
   await expect
     .poll(() => read(`leaderboard/${car.id}`))
     .toMatchObject({ status: "dnf", kmDone: expect.closeTo(km, 2) });
-  await second.rally.history.completeTrack();
+  await second.rally.history.complete();
   expect([...second.rally.history.points()]).toEqual(
     expect.arrayContaining([...first.rally.history.points()]),
   );

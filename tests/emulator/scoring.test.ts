@@ -143,6 +143,15 @@ test("rescoring keeps the organiser's penalties, and a void covers its run howev
   });
 });
 
+test("scoring ends when the trip's participant has been deleted", async () => {
+  const { car, points } = await started(20);
+  await doc(`participants/${car.id}`).delete();
+  await expect.poll(rowOf(car)).toBeUndefined();
+  await upload(car, points);
+  await scoreTrip(server().db, car.id);
+  expect(await rowOf(car)()).toBeUndefined();
+});
+
 test("a malformed zone, point, marker or participant is logged by id and field, and stops nothing", async () => {
   const event = await freshEvent();
   const [car] = event.cars;

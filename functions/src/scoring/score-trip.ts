@@ -1,9 +1,9 @@
-import type { Firestore, QueryDocumentSnapshot, WriteBatch } from "firebase-admin/firestore";
+import type { Firestore, QueryDocumentSnapshot } from "firebase-admin/firestore";
 
 import type { Roadbook } from "../../../src/domain/course/roadbook";
 import { batchMarkerSchema, MAX_BATCH_POINTS } from "../../../src/domain/records/batch";
 import { tripSchema, type Point } from "../../../src/domain/records/trip";
-import type { Offence } from "../../../src/domain/scoring/penalties";
+import { offenceOf, type Offence } from "../../../src/domain/scoring/penalties";
 import { scorePoints, type Score, type Scored } from "../../../src/domain/scoring/score";
 import { creditedKm } from "../../../src/domain/trip/phase";
 import { round, SECOND } from "../../../src/domain/units";
@@ -26,7 +26,8 @@ import { announcedPoints, pointsAfter } from "./track";
 // Markers are the work queue: each is deleted in the commit that scores its points. Whoever
 // commits carries on until the queue is empty, so a run that is overtaken can simply stop.
 
-const PATIENCE_MS = 30 * SECOND;
+/** Shorter than the wait before a retry, so that a retry takes over whatever its failed run left. */
+const PATIENCE_MS = 8 * SECOND;
 
 async function waitingMarkers(db: Firestore, tripId: string): Promise<QueryDocumentSnapshot[]> {
   const { docs } = await db.collection(`trips/${tripId}/batches`).get();
@@ -52,7 +53,7 @@ async function scorePages(
   return { score, offences: [...offences.values()] };
 }
 
-type Outcome = "idle" | "scored" | "overtaken";
+type Outcome = "scored" | "overtaken" | "gone";
 
 async function scoreWaiting(
   db: Firestore,
@@ -69,17 +70,17 @@ async function scoreWaiting(
     ...waiting.map(({ ref }) => ref),
   );
   const trip = readIfPresent(tripSchema, tripDoc);
-  if (!trip || !ledgerDoc) return "idle";
+  if (!trip || !ledgerDoc) return "gone";
   const ledger = readIfPresent(ledgerSchema, ledgerDoc) ?? BLANK_LEDGER;
   const markers = readWellFormed(batchMarkerSchema, markerDocs);
   const changedAt = markers.reduce(
     (ts, { times }) => Math.min(ts, ...times),
     termsChangedAt(ledger, trip),
   );
-  if (changedAt === Infinity && !markerDocs.some(({ exists }) => exists)) return "idle";
-  if (!rowDoc?.exists && !(await refreshStanding(db, tripId))) return "idle";
+  if (changedAt === Infinity && !markerDocs.some(({ exists }) => exists)) return "scored";
+  if (!rowDoc?.exists && !(await refreshStanding(db, tripId))) return "gone";
 
-  const batch: WriteBatch = db.batch();
+  const batch = db.batch();
   const inOrder = changedAt > scoredThrough(ledger.score);
   const [event, from, fresh] = await Promise.all([
     readEvent(db, trip.eventId),
@@ -92,7 +93,7 @@ async function scoreWaiting(
     fresh ? [fresh] : pointsAfter(db, trip, scoredThrough(from)),
     (before, after) => bookmarkIfDue(batch, tripRef, before, after),
   );
-  if (!inOrder || offences.length > 0) {
+  if (!inOrder || offences.length > 0 || offenceOf(from.speeding.run)) {
     await settlePenalties(
       batch,
       tripRef,
@@ -126,7 +127,8 @@ async function drain(
 ): Promise<Outcome> {
   let waiting = first;
   do {
-    if ((await scoreWaiting(db, tripId, waiting)) === "overtaken") return "overtaken";
+    const outcome = await scoreWaiting(db, tripId, waiting);
+    if (outcome !== "scored") return outcome;
     waiting = await waitingMarkers(db, tripId);
   } while (waiting.length > 0);
   return "scored";
@@ -136,7 +138,7 @@ async function drain(
 export async function scoreBatch(db: Firestore, tripId: string, markerId: string): Promise<void> {
   const waiting = await waitingMarkers(db, tripId);
   const [oldest] = waiting;
-  if (!oldest || !waiting.some(({ id }) => id === markerId)) return;
+  if (!oldest) return;
   if (oldest.id === markerId || Date.now() - oldest.createTime.toMillis() > PATIENCE_MS) {
     if ((await drain(db, tripId, waiting)) === "overtaken") await scoreBatch(db, tripId, markerId);
   }

@@ -16,13 +16,13 @@ export async function announcedPoints(
   const ids = new Set(
     markers.flatMap(({ recorderId, times }) => times.map((ts) => pointId(recorderId, ts))),
   );
-  if (ids.size === 0) return [];
-  const documents = await db.getAll(
-    ...[...ids].map((id) => db.doc(`trips/${trip.id}/trackPoints/${id}`)),
-  );
-  return readWellFormed(trackPointSchema, documents)
-    .filter((point) => pointCounts(trip, point))
-    .sort((a, b) => a.ts - b.ts);
+  const unread = [...ids].map((id) => db.doc(`trips/${trip.id}/trackPoints/${id}`));
+  const points: TrackPoint[] = [];
+  while (unread.length > 0)
+    points.push(
+      ...readWellFormed(trackPointSchema, await db.getAll(...unread.splice(0, PAGE_POINTS))),
+    );
+  return points.filter((point) => pointCounts(trip, point)).sort((a, b) => a.ts - b.ts);
 }
 
 /** The points that count after `ts`, oldest first, a page at a time. */

@@ -1,17 +1,18 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import type { Firestore } from "firebase-admin/firestore";
+import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { leaderboardRowSchema } from "../../../src/domain/records/participant";
 import { inRankOrder } from "../../../src/domain/trip/ranking";
-import { SECOND } from "../../../src/domain/units";
+import { clamp, SECOND } from "../../../src/domain/units";
 import { commitIfUnchanged, readIfPresent, readWellFormed } from "../documents";
 
 export const RANK_EVERY_MS = 4 * SECOND;
+export const WAIT_SLICE_MS = 200;
 
-/** Which invocation has undertaken to rank the event next, and when. */
-const turnSchema = z.object({ dueAt: z.number(), takenBy: z.string() });
+/** When the event is next to be ranked. */
+const turnSchema = z.object({ dueAt: z.number() });
 const storedRowSchema = leaderboardRowSchema.extend({ id: z.string() });
 
 async function rankNow(db: Firestore, eventId: string): Promise<void> {
@@ -27,26 +28,31 @@ async function rankNow(db: Firestore, eventId: string): Promise<void> {
 
 /**
  * Sees that the board is ranked after a row changed at `changedAt`. However many cars upload,
- * one invocation waits for the next turn and the others return after a single read.
+ * one change books the next turn and the others cost a single read.
  */
-export async function rankSoon(
+export async function bookTurn(db: Firestore, eventId: string, changedAt: number): Promise<void> {
+  const turn = await db.doc(`events/${eventId}/ranking/turn`).get();
+  const lastDueAt = readIfPresent(turnSchema, turn)?.dueAt ?? 0;
+  if (lastDueAt > changedAt) return;
+  const dueAt = Math.max(Date.now(), changedAt + 1, lastDueAt + RANK_EVERY_MS);
+  if (!(await commitIfUnchanged(db.batch(), turn, { dueAt })))
+    await bookTurn(db, eventId, changedAt);
+}
+
+/**
+ * Ranks when the turn is due. Until then it waits in slices, each of which triggers the next:
+ * the emulator runs one trigger at a time, and one long wait would hold up all scoring.
+ */
+export async function takeTurn(
   db: Firestore,
   eventId: string,
-  changedAt: number,
-  invocationId: string,
+  turn: DocumentSnapshot | undefined,
 ): Promise<void> {
-  const turnDoc = await db.doc(`events/${eventId}/ranking/turn`).get();
-  let turn = readIfPresent(turnSchema, turnDoc);
-  // A turn that is already this invocation's means that it failed and is being retried.
-  if (turn?.takenBy !== invocationId) {
-    if (turn && turn.dueAt > changedAt) return;
-    turn = {
-      dueAt: Math.max(Date.now(), changedAt + 1, (turn?.dueAt ?? 0) + RANK_EVERY_MS),
-      takenBy: invocationId,
-    };
-    // Whoever took the turn instead did so after this change, and so will see it.
-    if (!(await commitIfUnchanged(db.batch(), turnDoc, turn))) return;
-  }
-  await sleep(Math.max(0, turn.dueAt - Date.now()));
-  await rankNow(db, eventId);
+  const dueAt = readIfPresent(turnSchema, turn)?.dueAt;
+  if (!turn || !dueAt) return;
+  const waitMs = dueAt - Date.now();
+  await sleep(clamp(waitMs, 0, WAIT_SLICE_MS));
+  await (waitMs > WAIT_SLICE_MS
+    ? turn.ref.update({ waitedUntil: Date.now() })
+    : rankNow(db, eventId));
 }

@@ -73,7 +73,7 @@ function takeCleanFix(
   // Positions that wander around a parked car are no speed.
   const speedKmh = speedometer.derived && odometer.parkedSince !== null ? 0 : speedometer.kmh;
 
-  const progress = locate(roadbook, before.progress, latest, fix);
+  const progress = locate(roadbook, before.progress, latest, { ts, lat, lng, speedKmh });
   const signs = progress.km > before.progress.km ? roadbook.signsAhead(progress.km) : [];
   const limitKmh = roadbook.zoneAt(fix)?.limitKmh ?? null;
   const { memory, alert } = judgeSpeed(

@@ -32,18 +32,21 @@ export type Drive = z.output<typeof driveSchema>;
 /** How far a trip had come when this recorder picked it up. */
 export interface Handover {
   point: Point | null;
+  /** The odometer, if it is known to have run on from an unknown place. */
+  totals?: Pick<Point, "distanceM" | "movingS">;
   km: number;
   reached: string[];
 }
 
-export function beginDrive(at: number, { point, km, reached }: Handover): Drive {
+export function beginDrive(at: number, { point, totals, km, reached }: Handover): Drive {
+  const { distanceM = 0, movingS = 0 } = totals ?? point ?? {};
   const stored = point && sightingOf(point);
   return {
     clock: startClock(Math.max(at, (point?.ts ?? 0) + 1)),
     jumps: { ...NO_JUMPS, last: point },
     speedometer: AT_REST,
     odometer: {
-      ...odometerAt(point?.distanceM ?? 0, (point?.movingS ?? 0) * SECOND),
+      ...odometerAt(distanceM, movingS * SECOND),
       anchor: stored,
     },
     progress: progressAt(km),

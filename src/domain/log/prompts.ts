@@ -4,14 +4,14 @@ import { MINUTE } from "../units";
 
 const SNOOZE_MS = 5 * MINUTE;
 
-/** The oldest stage still without its battery, unless it is snoozed until the next stop. */
-export function stageToAskAbout(
+/** The stages still without a battery, bar those snoozed until the next stop. */
+export function stagesToAskAbout(
   stages: readonly StageRecord[],
   snoozedAt: Record<string, number>,
   stoppedSince: number | null,
   now: number,
-): StageRecord | undefined {
-  return stages.find(({ id, batteryPct }) => {
+): StageRecord[] {
+  return stages.filter(({ id, batteryPct }) => {
     if (batteryPct !== null) return false;
     const snoozed = snoozedAt[id];
     return (

@@ -28,6 +28,10 @@ export function keyOf({
   return `${kind}/${record.id}`;
 }
 
+export function revisionOf(item: Outgoing | undefined): number {
+  return item && "revision" in item.record ? item.record.revision : 0;
+}
+
 export function documentOf(item: Outgoing): DocumentWrite {
   const { id } = item.record;
   const data = outgoingSchema.encode(item).record;

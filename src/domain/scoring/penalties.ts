@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { LONGEST_STEP_MS } from "../drive/fix";
+import { LONGEST_STEP_MS, samePlace } from "../drive/fix";
 import type { SpeedZone } from "../records/event";
+import { positionSchema } from "../records/fields";
 import {
   evidenceSampleSchema,
   evidenceSchema,
@@ -25,6 +26,8 @@ const runSchema = z.object({
   zoneId: z.string(),
   overKmh: z.number(),
   latest: evidenceSampleSchema,
+  /** The latest point whose position was not a repeat of the one before. */
+  located: evidenceSampleSchema.extend(positionSchema.shape),
   /** The least time between the samples kept. It grows as a long run is thinned. */
   spacingMs: z.number(),
   evidence: evidenceSchema,
@@ -53,7 +56,9 @@ export interface Offence {
 export function offenceOf(run: Run | null, closing?: EvidenceSample): Offence | null {
   if (!run) return null;
   const { at, zoneId, overKmh, latest, evidence } = run;
-  const durationS = Math.floor((latest.ts - at) / SECOND);
+  // While a receiver repeats a position, the car may already have left the zone.
+  const leftZone = closing !== undefined && closing.limitKmh !== latest.limitKmh;
+  const durationS = Math.floor(((leftZone ? run.located : latest).ts - at) / SECOND);
   if (durationS < SECONDS_PER_POINT) return null;
   const samples = [
     ...evidence.samples.filter(({ ts }) => ts < latest.ts),
@@ -86,6 +91,7 @@ function extendRun(
     zoneId: peak ? zone.id : run.zoneId,
     overKmh: peak ? overKmh : run.overKmh,
     latest: sample,
+    located: run.located,
     spacingMs,
     evidence: {
       ...run.evidence,
@@ -119,6 +125,8 @@ export function watchSpeeding(
     };
   }
 
+  const located =
+    unbroken && samePlace(unbroken.located, point) ? unbroken.located : { ...sample, lat, lng };
   const run = unbroken ?? {
     at: ts,
     zoneId: zone.id,
@@ -135,7 +143,11 @@ export function watchSpeeding(
     },
   };
   return {
-    speeding: { leadIn, warnings, run: extendRun(run, sample, zone, warnings[0] ?? null) },
+    speeding: {
+      leadIn,
+      warnings,
+      run: extendRun({ ...run, located }, sample, zone, warnings[0] ?? null),
+    },
     ended: unbroken ? null : offenceOf(before.run),
   };
 }

@@ -6,7 +6,7 @@ import type { Pass } from "../course/route-index";
 import { LONGEST_FREEZE_MS, LONGEST_STEP_MS, type Sighting } from "../drive/fix";
 import { TOP_SPEED_KMH } from "../drive/jumps";
 import { metresBetween } from "../geometry";
-import { HOUR, metresAt } from "../units";
+import { metresAt, MINUTE } from "../units";
 
 /** Another leg of the route that the car may really be on. */
 const claimSchema = z.object({
@@ -38,7 +38,10 @@ const JITTER_KM = 0.05;
 const WINDING = { step: 1.5, gap: 3 };
 /** How far to follow another leg: one that the distance driven explains, and any other. */
 const PROOF_KM = { explained: 0.6, unexplained: 2 };
-const CRUISING_KMH = 130;
+/** Beyond this, the speeds on either side of a gap say little of what happened in it. */
+const LONGEST_RECKONING_MS = 15 * MINUTE;
+
+type Moving = Sighting & { speedKmh: number };
 
 export function progressAt(km: number): Progress {
   return { km, offRoute: false, strayedKm: 0, claims: [] };
@@ -69,8 +72,8 @@ function continuation(
 export function locate(
   roadbook: Roadbook,
   progress: Progress,
-  previous: Sighting | null,
-  here: Sighting,
+  previous: Moving | null,
+  here: Moving,
 ): Progress {
   if (roadbook.lengthKm === 0) return progress;
   const stepMs = previous ? here.ts - previous.ts : 0;
@@ -82,17 +85,22 @@ export function locate(
   const leapt =
     previous !== null && straightM > LONGEST_DRIVEN_STEP_M + metresAt(TOP_SPEED_KMH, stepMs);
   const stepKm = leapt ? 0 : straightM / 1000;
-  const reachKm = SLACK_KM + stepKm * (gap ? WINDING.gap : WINDING.step);
+  // A gap may hide a whole lap, or the turn of an out-and-back road.
+  const reckoned = gap && previous && stepMs <= LONGEST_RECKONING_MS;
+  const unseenKm = reckoned
+    ? metresAt(Math.min(previous.speedKmh, here.speedKmh), stepMs) / 1000
+    : 0;
+  const reachKm =
+    SLACK_KM + Math.max(stepKm * (gap ? WINDING.gap : WINDING.step), unseenKm * WINDING.step);
 
   const passes = roadbook.passesNear(here, ON_ROUTE_M);
-  const onLeg = continuation(passes, progress.km, stepKm, reachKm);
+  const onLeg = continuation(passes, progress.km, Math.max(stepKm, unseenKm), reachKm);
   const gettingOn = !gap && onLeg && onLeg.km >= progress.km && onLeg.offM <= JITTER_KM * 1000;
   if (gettingOn && progress.claims.length === 0) return progressAt(onLeg.km);
 
   // The car is leaving its leg, driving back along it, or was not seen for a while.
   const km = onLeg?.km ?? progress.km;
   const strayedKm = onLeg ? 0 : progress.strayedKm + stepKm;
-  const unseenKm = gap ? metresAt(CRUISING_KMH, Math.min(stepMs, HOUR)) / 1000 : 0;
 
   function claimFor(pass: Pass): Claim | [] {
     const nearest = cheapest(progress.claims, (claim) => Math.abs(claim.km - pass.km));
@@ -102,7 +110,7 @@ export function locate(
         : undefined;
     if (gettingOn) return known ?? [];
     const skippedKm = pass.km - progress.km;
-    const explained = skippedKm > 0 && skippedKm <= reachKm + unseenKm + strayedKm * WINDING.step;
+    const explained = skippedKm > 0 && skippedKm <= reachKm + strayedKm * WINDING.step;
     const joinedAtKm = known && km >= known.heldKm - JITTER_KM ? known.fromKm : pass.km;
     // Turning back on an out-and-back road must not be taken for the way home, so there the car
     // has to drive as far as it would skip.
@@ -121,8 +129,8 @@ export function locate(
     claims.filter(
       (claim) => claim.km >= claim.provenAtKm && (!onLeg || km < claim.heldKm - JITTER_KM),
     ),
-    // On laps several legs are proven at once. The car is on the next, not on one already driven.
-    (claim) => (claim.km >= km ? claim.km - km : roadbook.lengthKm + km - claim.km),
+    // On laps several legs are proven at once.
+    (claim) => Math.abs(claim.fromKm - km),
   );
   return proven ? progressAt(proven.km) : { km, offRoute: !onLeg, strayedKm, claims };
 }

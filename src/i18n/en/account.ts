@@ -49,6 +49,11 @@ export const account = {
       "A newer version saved the data on this phone. It is untouched, and opens once you update.",
     crashed: "This screen stopped working",
     crashedBody: "Your data is safe, and an active trip is still being recorded.",
+    alreadyDeleted: {
+      title: "Cannot sign in any more?",
+      body: "Then the request has gone through, and only this phone's copy is left.",
+    },
+    wipe: "Wipe this phone",
     deletionQueued: "Deletion requested",
     deletionQueuedBody:
       "Tracking has stopped. The request goes out as soon as there is signal, and then this phone is wiped.",

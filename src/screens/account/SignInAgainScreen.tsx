@@ -13,14 +13,14 @@ import { LoginForm } from "./LoginForm";
 export function SignInAgainScreen(): ReactNode {
   const { session } = useRuntime();
   const email = useSession((state) => state.email);
-  const recording = useLog(({ phase, deletion }) => phase === "recording" && deletion === "none");
+  const mayLeave = useLog(({ phase, deletion }) => phase !== "recording" && deletion === "none");
   return (
     <Page header={<BackHeader title={words.signIn.againTitle} />}>
       <Txt ink="muted">{words.signIn.againHint}</Txt>
       <Card gap="lg">
         <LoginForm knownEmail={email} />
       </Card>
-      {!recording && (
+      {mayLeave && (
         <Button look="outlined" label={words.signIn.otherAccount} onPress={session.switchAccount} />
       )}
     </Page>

@@ -17,7 +17,7 @@ import { stageLocked } from "../../domain/log/timeline";
 import type { GapCause } from "../../domain/records/entries";
 import { spanSchema, type Span } from "../../domain/records/fields";
 import { derivedId, stageId } from "../../domain/records/ids";
-import { keyOf, type Outgoing } from "../../domain/records/outgoing";
+import { keyOf, revisionOf, type Outgoing } from "../../domain/records/outgoing";
 import type { Arrival } from "../../domain/scoring/arrivals";
 import { SECOND } from "../../domain/units";
 import { openCell } from "../../storage/cell";
@@ -62,8 +62,7 @@ export function openLogbook(
     kind: Outgoing["kind"],
     id: string,
   ): { id: string; tripId: string; revision: number } {
-    const old = find(kind, id)?.record;
-    return { id, tripId, revision: old && "revision" in old ? old.revision + 1 : 1 };
+    return { id, tripId, revision: revisionOf(find(kind, id)) + 1 };
   }
 
   function saveChecked<Draft, Value>(

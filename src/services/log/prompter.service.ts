@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { stoppedSince } from "../../domain/drive/reading";
 import type { StageDraft } from "../../domain/log/drafts";
-import { stageToAskAbout } from "../../domain/log/prompts";
+import { stagesToAskAbout } from "../../domain/log/prompts";
 import type { StageRecord } from "../../domain/records/entries";
 import { SECOND } from "../../domain/units";
 import { words } from "../../i18n";
@@ -48,7 +48,9 @@ export function openPrompter({ vault, device, phone, log, drive }: RallyContext)
     const { foreground } = phone.getState();
     const stages = isRecording(log.getState()) ? log.getState().stages : [];
     const stopped = stoppedSince(reading, now);
-    const dueId = stageToAskAbout(stages, memory.get().snoozedAt, stopped, now)?.id ?? null;
+    const due = stagesToAskAbout(stages, memory.get().snoozedAt, stopped, now);
+    // An older prompt that wakes must not replace the one that somebody may be typing in.
+    const dueId = (due.find(({ id }) => foreground && id === promptStageId) ?? due[0])?.id ?? null;
 
     if (dueId !== promptStageId || reading?.slowSince || !foreground) attendedAt = now;
     if (dueId !== promptStageId) {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Handover } from "../../domain/drive/state";
 import { totalsBetween, type TotalsAt } from "../../domain/log/breaks";
-import { keyOf, type Outgoing } from "../../domain/records/outgoing";
+import { keyOf, revisionOf, type Outgoing } from "../../domain/records/outgoing";
 import { pointSchema, type Point, type Trip } from "../../domain/records/trip";
 import { pointCounts, serverPrevails } from "../../domain/trip/stints";
 import { openCell } from "../../storage/cell";
@@ -15,8 +15,8 @@ export interface History {
   /** Brings in the server's trip and entries. */
   restore: () => Promise<void>;
   hear: (trip: Trip) => void;
-  /** Downloads the other phones' points. It can take minutes, so nothing but an export waits for it. */
-  completeTrack: () => Promise<void>;
+  /** Fetches all that other phones have uploaded. It can take minutes, so only an export waits for it. */
+  complete: () => Promise<void>;
   handover: () => Handover;
   totalsAt: TotalsAt;
   points: () => Iterable<Point>;
@@ -48,19 +48,32 @@ export function openHistory(context: RallyContext, records: Records, own: Track)
       records.adopt({ kind: "trip", record: trip });
   }
 
-  function isNews(entry: Outgoing): boolean {
-    const known = records.find(keyOf(entry));
-    if (!known) return true;
-    const { record } = known.item;
-    return (
-      known.synced &&
-      "revision" in record &&
-      "revision" in entry.record &&
-      entry.record.revision > record.revision
-    );
+  function merge(theirs: Outgoing): void {
+    const known = records.find(keyOf(theirs));
+    if (!known || (known.synced && revisionOf(theirs) > revisionOf(known.item)))
+      return records.adopt(theirs);
+    // Two phones in one car both record the same arrival. The one with a battery reading stands.
+    const { item, synced } = known;
+    if (synced || item.kind !== "stage" || revisionOf(theirs) < revisionOf(item)) return;
+    if (item.record.batteryPct === null) records.adopt(theirs);
+    else
+      records.save({ kind: "stage", record: { ...item.record, revision: revisionOf(theirs) + 1 } });
+  }
+
+  async function restore(): Promise<void> {
+    const history = await api.history.readTrip(tripId);
+    if (!history) return;
+    lastSeen.set({
+      point: history.lastPoint && pointSchema.parse(history.lastPoint),
+      km: history.kmDone,
+    });
+    history.entries.forEach(merge);
+    hear(history.trip);
   }
 
   async function download(): Promise<void> {
+    if (stints().every(({ track }) => track === own)) return;
+    await restore();
     const { trip } = log.getState();
     for (const { from, until, track } of stints()) {
       while (trip && track === inherited) {
@@ -82,18 +95,9 @@ export function openHistory(context: RallyContext, records: Records, own: Track)
   return {
     hear,
 
-    async restore() {
-      const history = await api.history.readTrip(tripId);
-      if (!history) return;
-      lastSeen.set({
-        point: history.lastPoint && pointSchema.parse(history.lastPoint),
-        km: history.kmDone,
-      });
-      history.entries.filter(isNews).forEach(records.adopt);
-      hear(history.trip);
-    },
+    restore,
 
-    completeTrack: () =>
+    complete: () =>
       (downloading ??= download().finally(() => {
         downloading = null;
         context.sync.setState({ inheritedPoints: inherited.length() });
@@ -101,9 +105,22 @@ export function openHistory(context: RallyContext, records: Records, own: Track)
 
     handover() {
       const [ownLast] = own.slice(own.length() - 1, own.length());
-      const { point, km } = lastSeen.get();
-      const reached = log.getState().stages.map(({ checkpointId }) => checkpointId);
-      return { point: ownLast && ownLast.ts > (point?.ts ?? 0) ? ownLast : point, km, reached };
+      const { trip, stages } = log.getState();
+      const seen = lastSeen.get();
+      const point = ownLast && ownLast.ts > (seen.point?.ts ?? 0) ? ownLast : seen.point;
+      const reached = stages.map(({ checkpointId }) => checkpointId);
+      const totals = {
+        distanceM: Math.round((trip?.distanceKm ?? 0) * 1000),
+        movingS: trip?.movingSeconds ?? 0,
+      };
+      if (totals.distanceM <= (point?.distanceM ?? 0)) return { point, km: seen.km, reached };
+      // The trip has gone on past the last point that this phone knows.
+      return {
+        point: null,
+        totals,
+        km: context.standings.getState().ownRow?.kmDone ?? seen.km,
+        reached,
+      };
     },
 
     totalsAt(ts) {

@@ -41,7 +41,7 @@ interface Parcel {
 interface Sources {
   records: Records;
   track: Track;
-  /** A refused trip usually means that another phone has taken over. This finds out. */
+  /** A refused trip or stage usually means that another phone has taken over. This finds out. */
   checkTrip: () => Promise<void>;
 }
 
@@ -65,7 +65,8 @@ export function openOutbox(context: RallyContext, { records, track, checkTrip }:
       async send() {
         if (item.kind === "deletion") return api.uploads.sendOnce(userId, documentOf(item));
         const verdict = await api.uploads.send(userId, [documentOf(item)]);
-        if (verdict === "refused" && item.kind === "trip") await checkTrip();
+        if (verdict === "refused" && (item.kind === "trip" || item.kind === "stage"))
+          await checkTrip();
         return verdict;
       },
       answer(accepted) {

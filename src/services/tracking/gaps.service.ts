@@ -27,7 +27,7 @@ export function watchGaps({ vault, phone, log, drive }: RallyContext, logbook: L
   let listeningSince: number | null = null;
 
   function gapUntil(ts: number): { startAt: number; cause: GapCause } | null {
-    const startAt = drive.getState().reading?.ts ?? log.getState().trip?.startedAt ?? ts;
+    const startAt = drive.getState().reading?.ts ?? log.getState().trip?.stints.at(-1)?.from ?? ts;
     const known = outage.get();
     if (ts - startAt <= (known ? GAP_AFTER_MS.explained : GAP_AFTER_MS.unexplained)) return null;
     const mostlyListening =

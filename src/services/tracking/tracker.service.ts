@@ -12,13 +12,13 @@ import { openWarnings } from "./warnings.service";
 export interface Tracker {
   take: (fixes: readonly Fix[]) => void;
   review: () => void;
-  /** Completes the track and any open gap, and says when it ended. */
+  /** Completes the track and any open gap or break, and says when it ended. */
   end: () => number;
   close: () => void;
 }
 
 export function openTracker(context: RallyContext, recorder: Recorder, logbook: Logbook): Tracker {
-  const { device, phone, log, drive } = context;
+  const { device, phone, event, log, drive } = context;
   const gaps = watchGaps(context, logbook);
   const warnings = openWarnings(context);
 
@@ -34,6 +34,13 @@ export function openTracker(context: RallyContext, recorder: Recorder, logbook: 
     }
   }
 
+  function end(): number {
+    const endedAt = recorder.end();
+    gaps.closeAt(endedAt);
+    logbook.endBreak();
+    return endedAt;
+  }
+
   function note({ drive: next, points, arrivals, stops }: Advance): void {
     const seenUntil = drive.getState().reading?.ts ?? 0;
     const resumedAt = (points.find(({ ts }) => ts > seenUntil) ?? next.latest)?.ts ?? 0;
@@ -45,7 +52,9 @@ export function openTracker(context: RallyContext, recorder: Recorder, logbook: 
   follow(isRecording(log.getState()));
   const stops = [
     log.subscribe((state, before) => {
-      if (isRecording(state) !== isRecording(before)) follow(isRecording(state));
+      if (isRecording(state) === isRecording(before)) return;
+      follow(isRecording(state));
+      if (event.getState().participant.status === "dnf") end();
     }),
     // After a reboot, or with location off, Android has the task registered but not running.
     // Starting again cures that, and is allowed only from the foreground.
@@ -72,12 +81,7 @@ export function openTracker(context: RallyContext, recorder: Recorder, logbook: 
       warnings.review();
     },
 
-    end() {
-      const endedAt = recorder.end();
-      gaps.closeAt(endedAt);
-      logbook.endBreak();
-      return endedAt;
-    },
+    end,
 
     close() {
       stops.forEach((stop) => stop());

@@ -65,6 +65,15 @@ test("the lowest of overlapping limits applies", () => {
   expect(run(course, [held(60, 10)]).offences).toMatchObject([{ zoneId: "b", overKmh: 10 }]);
 });
 
+test("speeding up after a zone earns nothing while the receiver repeats a position inside it", () => {
+  const course = straightRoad({ zones: [zone("a", 50, -100, 530)] });
+  const fixes = drive(course, [
+    [48, 40],
+    [80, 40],
+  ]).map((fix, n, all) => ({ ...all[n - (n % 13)], ts: fix.ts, speedKmh: fix.speedKmh }));
+  expect(replay(course, fixes).offences).toEqual([]);
+});
+
 test("there is no penalty outside every zone", () => {
   expect(run(straightRoad(), [held(200, 60)]).offences).toEqual([]);
 });

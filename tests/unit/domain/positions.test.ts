@@ -119,6 +119,38 @@ test("a 10-minute tunnel adds its straight line and counts as moving", () => {
   expect(result).toMatchObject({ movingSeconds: 800, progressKm: 20 });
 });
 
+test("a tunnel in which the phone repeats its last position counts in full", () => {
+  const fixes = cruise().map((fix, n, all) =>
+    n > 200 && n < 320 ? { ...all[200], ts: fix.ts } : fix,
+  );
+  expectWithin(report(road, fixes).distanceKm, 15, 0.01);
+});
+
+test("a wild fix is not believed just because a gap came before it", () => {
+  const fixes = drive(road, [
+    [90, 201],
+    [0, 1800],
+    [90, 200],
+  ]).map((fix, n) => (n === 2000 ? moved(fix, 70_000) : fix));
+  expectWithin(
+    report(
+      road,
+      fixes.filter((_, n) => n < 203 || n >= 2000),
+    ).distanceKm,
+    10,
+    0.01,
+  );
+  const parked = drive(road, [[0, 2400]]).map((fix, n) =>
+    n % 600 === 300 ? moved(fix, 2500) : fix,
+  );
+  expect(
+    report(
+      road,
+      parked.filter((_, n) => n % 60 === 0),
+    ).distanceKm,
+  ).toBe(0);
+});
+
 test("a gap that implies 3 km/h or less adds distance but no moving time", () => {
   const fixes = drive(road, [
     [90, 101],

@@ -172,6 +172,26 @@ test("crossing another leg during a diversion changes nothing", () => {
   ).toBeCloseTo(1, 1);
 });
 
+describe("on laps", () => {
+  test("a gap that hides most of a lap does not lose it", () => {
+    const corners = [...lap, ...lap, ...lap, [0, 0]];
+    const fixes = driveThrough(corners).filter((_, n) => n < 110 || n > 195);
+    expect(report(courseThrough(corners), fixes).progressKm).toBeCloseTo(6, 1);
+  });
+
+  test("rejoining further back does not win a lap", () => {
+    const fixes = driveThrough([
+      [0, 0],
+      [0, 4500],
+      [-600, 4500],
+      [-600, 1000],
+      [0, 1000],
+      [0, 4000],
+    ]);
+    expect(report(courseThrough([...LOOP, ...LOOP.slice(1)]), fixes).progressKm).toBeCloseTo(4, 1);
+  });
+});
+
 describe("on an out-and-back road", () => {
   const course = courseThrough(OUT_AND_BACK);
 
@@ -185,6 +205,15 @@ describe("on an out-and-back road", () => {
       ]),
     );
     expect(Math.max(...progress.map(({ km }) => km))).toBeLessThan(5.01);
+  });
+
+  test("turning back after a long stop with no fixes is not the way home either", () => {
+    const fixes = drive(course, [
+      [72, 250],
+      [0, 2700],
+      [-72, 100],
+    ]).filter((_, n) => n < 252 || n > 2950);
+    expect(report(course, fixes).progressKm).toBeCloseTo(3, 1);
   });
 
   test("turning 600 m early still comes home", () => {

@@ -71,6 +71,37 @@ test.each([
   expect(await lengthOfRoute("route: { file: r.json, exclude: [2] }", files)).toBeCloseTo(10, 1);
 });
 
+test.each([
+  [
+    "a round trip with a break",
+    [
+      line("a", [0, 0], [0, 9000]),
+      line("b", [400, 9000], [9000, 9000]),
+      line("c", [9000, 9000], [0, 0]),
+    ],
+  ],
+  [
+    "a first leg drawn backwards",
+    [
+      line("a", [0, 9000], [0, 0]),
+      line("c", [0, 18_000], [0, 27_000]),
+      line("b", [0, 9000], [0, 18_000]),
+    ],
+  ],
+])("%s keeps its start", async (_, legs) => {
+  expect((await planOf("route: r.json", { "r.json": collection(...legs) })).route.lat[0]).toBe(47);
+});
+
+test("a counter, a road's number or a km mark in a zone's name is no limit", async () => {
+  const areas = ["Polygon 25", "Zone 19", "Zone 20", "B 30 Ulm", "Works km 120"].map((name) =>
+    area({ name }, [0, 0, 100]),
+  );
+  const { zones } = await planOf("route: road.json\nzones: { file: z.json, limitKmh: 50 }", {
+    "z.json": collection(...areas),
+  });
+  expect(zones.map(({ limitKmh }) => limitKmh)).toEqual([50, 50, 50, 50, 50]);
+});
+
 test("checkpoints are ordered along the route, from waypoints, another file or a list", async () => {
   const files = {
     "r.json": collection(ROAD, waypoint("B", 0, 7000), waypoint("A", 20, 2000)),
@@ -145,10 +176,10 @@ test("each doubt is a warning; warnings exit 0, and names stay text in the pictu
       waypoint("<script>", -400, 500),
     ),
     "z.json": collection(
-      area({ name: "A 50" }, [0, 2000, 300]),
-      area({ name: "B 30" }, [0, 2400, 300]),
-      area({ name: "C 50" }, [5000, 0, 300]),
-      area({ name: "D 50" }, [500, 6000, 700]),
+      area({ name: "Ash 50" }, [0, 2000, 300]),
+      area({ name: "Bay 30" }, [0, 2400, 300]),
+      area({ name: "Cove 50" }, [5000, 0, 300]),
+      area({ name: "Dale 50" }, [500, 6000, 700]),
     ),
   });
   const { exitCode, stdout } = await npmRun(
@@ -168,9 +199,9 @@ test("each doubt is a warning; warnings exit 0, and names stay text in the pictu
     warnings: [
       "The route has a break of 1.0 km at km 10.0, bridged by a straight line.",
       'Checkpoint "<script>" is 400 m off the route, outside its radius of 100 m.',
-      'Zones "A 50" and "B 30" overlap. The lower limit applies there.',
-      'Zone "C 50" misses the route.',
-      'Zone "D 50" also catches another leg of the route, at km 14.3.',
+      'Zones "Ash 50" and "Bay 30" overlap. The lower limit applies there.',
+      'Zone "Cove 50" misses the route.',
+      'Zone "Dale 50" also catches another leg of the route, at km 14.3.',
     ],
   });
   expect(readFileSync(path("course.html"), "utf8")).not.toMatch(/<script|https?:/);

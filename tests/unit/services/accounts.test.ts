@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { trackPointSchema } from "../../../src/domain/records/trip";
 import { pointCounts } from "../../../src/domain/trip/stints";
@@ -90,6 +90,56 @@ test("a second phone restores the trip and takes over; the first stops and uploa
     .filter((point) => pointCounts(old.server.trip(), point));
   expect(counted.map(({ ts }) => ts).sort()).toEqual(fresh.points().map(({ ts }) => ts));
   expect(counted.length).toBeLessThan(old.server.points().length);
+});
+
+describe("a spare phone that signed in before the start", () => {
+  async function twoPhones(seconds) {
+    const main = testPhone();
+    const spare = await testPhone(main.server).signIn();
+    await main.start();
+    await main.go(72, seconds);
+    await main.set({ signal: false });
+    await spare.set({ now: main.now });
+    spare.km = main.km;
+    main.server.emit("trip", main.server.trip());
+    return [main, spare];
+  }
+
+  test("takes over without signal from the totals that it last heard", async () => {
+    const [main, spare] = await twoPhones(121);
+    await spare.set({ signal: false });
+    await spare.rally.marshal.takeOver();
+    await spare.go(72, 51);
+    expect(spare.drive.reading.distanceM).toBeCloseTo(
+      main.server.trip().distanceKm * 1000 + 1000,
+      -1,
+    );
+    expect(spare.log.gaps).toEqual([]);
+  });
+
+  test("gets the earlier track, and the reading that the old phone took at a checkpoint both passed", async () => {
+    const [main, spare] = await twoPhones(181);
+    await spare.rally.marshal.takeOver();
+    await Promise.all([main.go(72, 30), spare.go(72, 30)]);
+    expect(spare.rally.history.totalsAt(main.log.trip.startedAt + 101_000).distanceM).toBeCloseTo(
+      2000,
+      -1,
+    );
+    main.rally.logbook.saveStage(main.log.stages[0].id, { batteryPct: "64", energyKwh: "" });
+    await main.set({ signal: true });
+    await spare.restart();
+    expect([main.log.unsynced, spare.log.stages]).toMatchObject([[], [{ batteryPct: 64 }]]);
+  });
+});
+
+test("if the login is deleted before the phone hears that its request arrived, it can still be wiped", async () => {
+  const phone = await testPhone().start();
+  phone.server.network = async (commit) => commit() && "unanswered";
+  phone.rally.marshal.requestDeletion();
+  phone.login.setState(null, true);
+  phone.runtime.session.switchAccount();
+  await settle();
+  expect(everythingOn(phone)).not.toMatch(/ada|47\./);
 });
 
 test("a deletion request waits offline, and the phone is wiped only once the server has it", async () => {

@@ -62,7 +62,7 @@ describe("one unreadable value is reported, and recording goes on", () => {
     expect(points.length).toBeGreaterThanOrEqual(formatOne.points.length + 5);
     const { stages, charges, breaks } = phone.log;
     expect(stages.length + charges.length + breaks.length).toBe(
-      /saved\/(stage|charge|break)/.test(key) ? 3 : 4,
+      /course|saved\/(stage|charge|break)/.test(key) ? 3 : 4,
     );
     expect(phone.runtime.phone.getState().damaged).toBe(true);
   });
