@@ -40,7 +40,6 @@ export const onTrip = onDocumentWritten(
   async ({ data, params }) => {
     if (!changed(data, "state", "startedAt", "finishedAt", "retiredAt", "stints")) return;
     await scoreTrip(db, params.tripId).catch(reportMalformed);
-    await refreshStanding(db, params.tripId).catch(reportMalformed);
   },
 );
 
