@@ -1,4 +1,9 @@
-import { GrpcStatus, type DocumentSnapshot, type WriteBatch } from "firebase-admin/firestore";
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentSnapshot,
+  type WriteBatch,
+} from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 import type { z } from "zod";
 
@@ -47,8 +52,10 @@ export async function commitIfUnchanged(
   guard: DocumentSnapshot,
   data: object,
 ): Promise<boolean> {
-  if (guard.exists) batch.update(guard.ref, data, { lastUpdateTime: guard.updateTime });
-  else batch.create(guard.ref, data);
+  // A write that changes nothing keeps the old update time, and would let a rival run through too.
+  const changed = { ...data, commits: FieldValue.increment(1) };
+  if (guard.exists) batch.update(guard.ref, changed, { lastUpdateTime: guard.updateTime });
+  else batch.create(guard.ref, changed);
   try {
     await batch.commit();
     return true;
