@@ -7,6 +7,8 @@ export interface Rival {
   driveUntil: (now: number) => Promise<void>;
 }
 
+const TUNNEL_FIXES = 20;
+
 /** A car that signs in, starts, uploads and finishes through the app's own code. */
 export async function enterRival(
   ports: EmulatorPorts,
@@ -14,7 +16,7 @@ export async function enterRival(
   startAt: number,
   seed: number,
 ): Promise<Rival> {
-  const { rally, drive } = await headlessPhone(ports, email, { now: startAt });
+  const { rally, handset, drive } = await headlessPhone(ports, email, { now: startAt });
   const { event, roadbook } = rally.event.getState();
   const ahead = [
     ...generateDrive(roadbook.course, {
@@ -31,7 +33,12 @@ export async function enterRival(
     async driveUntil(now) {
       if (now < startAt) return;
       rally.marshal.start();
-      await drive(ahead.splice(0, ahead.findLastIndex(({ ts }) => ts <= now) + 1));
+      const due = ahead.splice(0, ahead.findLastIndex(({ ts }) => ts <= now) + 1);
+      // It catches up with a fast-forward as if through a tunnel, which makes far fewer batches.
+      handset.setState({ signal: due.length < TUNNEL_FIXES });
+      await drive(due);
+      handset.setState({ signal: true });
+      await rally.outbox.pump();
       if (finishOffer(event, rally.drive.getState().reading) === "arrived") rally.marshal.finish();
     },
   };

@@ -1,5 +1,6 @@
 import { deleteApp } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
+import { setLogLevel } from "firebase/firestore";
 import type { StoreApi } from "zustand/vanilla";
 
 import { createApi } from "../../src/api";
@@ -32,6 +33,8 @@ export async function headlessPhone(
   initial: Partial<Handset> = {},
   disk = emptyDisk(),
 ): Promise<HeadlessPhone> {
+  // Each listener would complain at length when the emulators stop.
+  setLogLevel("silent");
   const handset = createHandset(initial);
   const { device, tick, delivering } = standInPhone(handset, { openShelf: shelvesOn(disk) });
   const backend = emulatedBackend(ports, inMemoryPersistence, crypto.randomUUID());

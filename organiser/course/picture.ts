@@ -1,12 +1,11 @@
 import escapeHtml from "escape-html";
 
 import { lengthOf, positionAtKm, verticesOf } from "../../src/domain/course/route";
-import { boxAround } from "../../src/domain/geometry";
+import { projectionOf, wholeRoute } from "../../src/domain/course/viewport";
 import type { Position } from "../../src/domain/records/fields";
 import type { EventPlan } from "./plan";
 
 const SIDE = 1000;
-const MARGIN = 40;
 
 const STYLE = `
 :root { color-scheme: light dark; --accent: light-dark(#006977, #3ddff2); }
@@ -19,14 +18,9 @@ text { fill: Canvas; font-size: 14px; font-weight: 700; text-anchor: middle; dom
 
 /** A page that needs no network: the route, its checkpoints and zones, and the warnings. */
 export function coursePicture({ name, route, checkpoints, zones, warnings }: EventPlan): string {
-  const vertices = verticesOf(route);
-  const [west, south, east, north] = boxAround([...vertices, ...checkpoints]);
-  const narrowing = Math.cos(((south + north) * Math.PI) / 360);
-  const scale = SIDE / Math.max((east - west) * narrowing, north - south);
-  const xy = ({ lat, lng }: Position): string =>
-    `${((lng - west) * narrowing * scale).toFixed(1)},${((north - lat) * scale).toFixed(1)}`;
+  const { path } = projectionOf(wholeRoute(route), SIDE, SIDE);
   const pin = (place: Position, mark: string | number, title: string): string =>
-    `<g transform="translate(${xy(place)})"><title>${escapeHtml(title)}</title><circle r="14"/><text>${mark}</text></g>`;
+    `<g transform="translate(${path([place])})"><title>${escapeHtml(title)}</title><circle r="14"/><text>${mark}</text></g>`;
   const list = (title: string, tag: string, items: string[]): string =>
     items.length === 0
       ? ""
@@ -36,9 +30,9 @@ export function coursePicture({ name, route, checkpoints, zones, warnings }: Eve
 <html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
 <title>${escapeHtml(name)}</title><style>${STYLE}</style>
 <h1>${escapeHtml(name)}</h1><p>${lengthOf(route).toFixed(1)} km, from S to F</p>
-<svg role="img" aria-label="The course" viewBox="${-MARGIN} ${-MARGIN} ${(east - west) * narrowing * scale + 2 * MARGIN} ${(north - south) * scale + 2 * MARGIN}">
-${zones.map((zone) => `<path d="${zone.rings.map((ring) => `M${ring.map(xy).join(" ")}Z`).join("")}"><title>${escapeHtml(zone.name)}: ${zone.limitKmh} km/h</title></path>`).join("\n")}
-<polyline points="${vertices.map(xy).join(" ")}"/>
+<svg role="img" aria-label="The course" viewBox="0 0 ${SIDE} ${SIDE}">
+${zones.map((zone) => `<path d="${zone.rings.map((ring) => `M${path(ring)}Z`).join("")}"><title>${escapeHtml(zone.name)}: ${zone.limitKmh} km/h</title></path>`).join("\n")}
+<polyline points="${path(verticesOf(route))}"/>
 ${pin(positionAtKm(route, lengthOf(route)), "F", "Finish")}${pin(positionAtKm(route, 0), "S", "Start")}
 ${checkpoints.map((checkpoint) => pin(checkpoint, checkpoint.order, checkpoint.name)).join("\n")}
 </svg>

@@ -11,8 +11,8 @@ export interface Server {
 
 /** Uses the organiser's Application Default Credentials, or the emulators that the environment names. */
 export function connectServer(projectId: string): Server {
-  const { FIRESTORE_EMULATOR_HOST: emulator, FIREBASE_AUTH_EMULATOR_HOST: authEmulator } =
-    process.env;
+  const emulator = process.env.FIRESTORE_EMULATOR_HOST;
+  const authEmulator = process.env.FIREBASE_AUTH_EMULATOR_HOST;
   if (Boolean(emulator) !== Boolean(authEmulator) || (projectId.startsWith("demo-") && !emulator)) {
     throw new Error(
       "To use the emulators, set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST.",

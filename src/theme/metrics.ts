@@ -17,6 +17,7 @@ export const size = {
   plate: 38,
   sign: 92,
   chart: 132,
+  sketch: 200,
   /** Two things sit side by side only while each gets this much. */
   column: 120,
   card: 448,

@@ -9,10 +9,20 @@ import { doc, freshEvent, read, server } from "../support/server";
 const LONG_NAME = "Maximiliane von Hohenzollern-Sigmaringen & Bartholomew Smith";
 const IN_README = ["dark-dashboard", "light-map", "dark-log", "light-leaderboard"];
 
+// A browser has no system text size, so body text is enlarged by its style.
+const LARGE_TEXT = [14, 16, 18, 20]
+  .map(
+    (size) =>
+      `[style*="font-size: ${size}px"] { font-size: ${size * 1.5}px !important; line-height: 1.35 !important }`,
+  )
+  .join("");
+
 const LOOKS = {
   dark: { colorScheme: "dark" },
   light: { colorScheme: "light" },
   small: { colorScheme: "dark", viewport: { width: 320, height: 568 } },
+  // Nothing here can be asserted that the others do not, so it is only for looking at.
+  ...(process.env.LONGWATT_SCREENSHOTS && { large: { colorScheme: "light" } }),
 };
 
 for (const [look, options] of Object.entries(LOOKS)) {
@@ -26,6 +36,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
 
     function inspector(page, app) {
       return async (name, text) => {
+        if (look === "large") await page.addStyleTag({ content: LARGE_TEXT });
         await expect(app.text(text).first()).toBeVisible();
         await expect(app.text(/^(Saved|Deleted)$/)).toBeHidden();
         const { violations } = await new AxeBuilder({ page })
@@ -107,6 +118,41 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await page.evaluate(() => localStorage.setItem("records:format", "2"));
       await app.restart();
       await see("newer-format", "Update Longwatt");
+    });
+
+    test("when things go wrong", async ({ app, page }) => {
+      const see = inspector(page, app);
+      const [car] = (await app.startTrip()).cars;
+      await app.reach(9, "74");
+      await app.hold(0, 61);
+      await page.evaluate(() => localStorage.clear());
+      await app.restart();
+      await app.signIn(car.email);
+      await see("elsewhere", "Your trip is under way");
+      await app.tap("Continue on this phone");
+
+      await doc(`trips/${car.id}`).update({ userId: "somebody else" });
+      await app.tab("Trip log");
+      await app.milestone("stage").click();
+      await app.fill({ Battery: "71" });
+      await app.tap("Close");
+      await see("discard", "Discard what you typed?");
+      await app.tap("Keep");
+      await app.tap("Save");
+      await see("log-failed", "Failed");
+      await app.tap(/failed/);
+      await see("uploads-failed", "Retry");
+
+      await page.evaluate(() => localStorage.removeItem("firebase:authUser:emulator:[DEFAULT]"));
+      await app.restart();
+      for (const name of ["Profile", "Retire from the event", "Retire", "Back"])
+        await app.tap(name);
+      await see("retired", "You retired");
+      await app.tap("Sign in again");
+      await see("sign-in-again", "Everything is safe");
+      for (const name of ["Back", "Profile", "Request data deletion", "Delete my data", "Back"])
+        await app.tap(name);
+      await see("deletion-queued", "Deletion requested");
     });
 
     test("the demo drive", async ({ app, page }) => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Polygon, Polyline } from "react-native-svg";
 
+import { projectionOf } from "../../domain/course/viewport";
 import { shifted } from "../../domain/geometry";
 import type { Position } from "../../domain/records/fields";
 import { words } from "../../i18n";
@@ -20,17 +21,7 @@ export function SketchMap({ scene, viewport, onMove, onSelect }: CourseMapProps)
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const [grabbed, setGrabbed] = useState(viewport);
 
-  const { centre, widthM } = viewport;
-  const edge = shifted(centre, widthM, widthM);
-  const project = ({ lat, lng }: Position): { x: number; y: number } => ({
-    x: width / 2 + (width * (lng - centre.lng)) / (edge.lng - centre.lng),
-    y: height / 2 - (width * (lat - centre.lat)) / (edge.lat - centre.lat),
-  });
-  const path = (positions: Position[]): string =>
-    positions
-      .map(project)
-      .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-      .join(" ");
+  const { place: project, path } = projectionOf(viewport, width, height);
   const pinned = (position: Position): { left: number; top: number } | null => {
     const { x, y } = project(position);
     return x > 0 && x < width && y > 0 && y < height
@@ -58,7 +49,7 @@ export function SketchMap({ scene, viewport, onMove, onSelect }: CourseMapProps)
     Gesture.Pinch()
       .runOnJS(true)
       .onStart(grab)
-      .onUpdate(({ scale }) => onMove({ centre, widthM: grabbed.widthM / scale })),
+      .onUpdate(({ scale }) => onMove({ ...grabbed, widthM: grabbed.widthM / scale })),
   );
 
   const line = {

@@ -1,4 +1,4 @@
-import { boxAround, metresBetween } from "../geometry";
+import { boxAround, metresBetween, shifted } from "../geometry";
 import type { Position } from "../records/fields";
 import {
   firstBeyond,
@@ -17,6 +17,33 @@ export interface Viewport {
 
 const DETAILS_ACROSS = 200;
 const OVERVIEW_SAMPLES = 300;
+
+interface Projection {
+  place: (position: Position) => { x: number; y: number };
+  /** As the `points` of an SVG line. */
+  path: (positions: readonly Position[]) => string;
+}
+
+/** Lays the viewport on a picture of this size. */
+export function projectionOf(
+  { centre, widthM }: Viewport,
+  width: number,
+  height: number,
+): Projection {
+  const edge = shifted(centre, widthM, widthM);
+  const place: Projection["place"] = ({ lat, lng }) => ({
+    x: width / 2 + (width * (lng - centre.lng)) / (edge.lng - centre.lng),
+    y: height / 2 - (width * (lat - centre.lat)) / (edge.lat - centre.lat),
+  });
+  return {
+    place,
+    path: (positions) =>
+      positions
+        .map(place)
+        .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+        .join(" "),
+  };
+}
 
 export function wholeRoute(route: Route): Viewport {
   const samples = Array.from({ length: OVERVIEW_SAMPLES + 1 }, (_, step) =>

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
+import { RouteShape } from "../../components/RouteShape";
 import { startWindow, windowClosesAt } from "../../domain/trip/phase";
-import { HOUR } from "../../domain/units";
+import { HOUR, SECOND } from "../../domain/units";
 import { useDrive, useEvent, useRally } from "../../hooks/useRally";
 import { words } from "../../i18n";
 import { figures } from "../../i18n/figures";
@@ -18,7 +19,7 @@ const { start } = words;
 function Countdown({ to }: { to: number }): ReactNode {
   const ms = useDrive(({ now }) => to - now);
   return (
-    <Txt kind={ms < HOUR - 1000 ? "instrument" : "display"} role="timer">
+    <Txt kind={ms < HOUR - SECOND ? "instrument" : "display"} role="timer">
       {figures.stopwatch(ms)}
     </Txt>
   );
@@ -43,7 +44,7 @@ export function BeforeStart(): ReactNode {
       <Card
         centred
         gap="sm"
-        style={{ flexGrow: 1, justifyContent: "center", paddingVertical: space.xxl }}
+        style={{ flexGrow: 1, justifyContent: "center", paddingTop: space.xl }}
       >
         {window === "closed" ? (
           <>
@@ -65,6 +66,7 @@ export function BeforeStart(): ReactNode {
         <Txt kind="note" ink="muted" centred>
           {start.window(event.startAt, windowClosesAt(event))}
         </Txt>
+        {roadbook.lengthKm > 0 && <RouteShape course={roadbook.course} />}
       </Card>
       <Advisories />
       <Tiles>
