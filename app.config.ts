@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withAppDelegate } from "expo/config-plugins";
+import { withAppDelegate, withInfoPlist } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -49,6 +49,14 @@ function withoutIosBackup(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** expo-task-manager also claims background fetch, which Longwatt does not use. */
+function withOnlyBackgroundLocation(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (project) => {
+    project.modResults.UIBackgroundModes = ["location"];
+    return project;
+  });
+}
+
 function setting(name: string): string | undefined {
   return process.env[name]?.trim() || undefined;
 }
@@ -62,7 +70,7 @@ export default function configure(): ExpoConfig {
   const applicationId = setting("APPLICATION_ID") ?? "app.longwatt.driver";
   const mapKeys = { android: setting("MAPS_ANDROID_KEY"), ios: setting("MAPS_IOS_KEY") };
 
-  return withoutIosBackup({
+  const config: ExpoConfig = {
     name: "Longwatt",
     slug: "longwatt",
     version,
@@ -151,5 +159,6 @@ export default function configure(): ExpoConfig {
       mapPlatforms: Object.entries(mapKeys).flatMap(([platform, key]) => (key ? platform : [])),
       eas: { projectId: setting("EAS_PROJECT_ID") },
     },
-  });
+  };
+  return withoutIosBackup(withOnlyBackgroundLocation(config));
 }

@@ -44,7 +44,11 @@ export function rowsUnderHeader<Column extends string>(
         ]),
       );
       const absent = [...places].flatMap(([column, place]) => (place === undefined ? column : []));
-      if (absent.length === 0) return filledRows(path, grid, at, places);
+      if (absent.length === 0) {
+        const rows = filledRows(path, grid, at, places);
+        if (rows.length > 0) return rows;
+        throw new InputError(`${basename(path)}: there are no lines below the header`);
+      }
       if (absent.length < missing.length) [missing, closestLine] = [absent, at + 1];
     }
   }

@@ -17,7 +17,7 @@ const ASSUMED_ACCURACY_M = 10;
 
 /** A recording's rows, in the order they were delivered. */
 export function readDriveFile(path: string): Fix[] {
-  const fixes = rowsUnderHeader(path, csvGrids(path), HEADINGS).map(({ number, cell }): Fix => {
+  return rowsUnderHeader(path, csvGrids(path), HEADINGS).map(({ number, cell }): Fix => {
     function refuse(column: keyof typeof HEADINGS, expected: string): never {
       throw new InputError(
         `${basename(path)}, line ${number}: ${column} is "${cell(column)}", not ${expected}`,
@@ -51,7 +51,4 @@ export function readDriveFile(path: string): Fix[] {
       accuracyM: optional("accuracyM") ?? ASSUMED_ACCURACY_M,
     };
   });
-  if (fixes.length === 0)
-    throw new InputError(`${basename(path)}: there are no lines below the header`);
-  return fixes;
 }

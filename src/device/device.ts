@@ -43,7 +43,15 @@ export type NoticePermission = "granted" | "denied" | "blocked";
 export interface Notice {
   /** A notice replaces the shown or scheduled one of the same id. */
   id:
-    "speed" | "checkpoint" | "tracking" | "watchdog" | "power" | "login" | "storage" | "soundTest";
+    | "speed"
+    | "checkpoint"
+    | "tracking"
+    | "watchdog"
+    | "power"
+    | "login"
+    | "storage"
+    | "soundTest"
+    | "withdrawn";
   /** An alert and a warning both sound; a warning also stays until it is cancelled. */
   kind: "alert" | "warning";
   title: string;

@@ -5,7 +5,7 @@ import Panel, {
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { createContext, use, useRef, type ReactNode } from "react";
+import { createContext, use, useRef, useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -39,11 +39,7 @@ function Handle(): ReactNode {
 const FooterContext = createContext<ReactNode>(null);
 
 function Footer(props: BottomSheetFooterProps): ReactNode {
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={useStyles().footer}>{use(FooterContext)}</View>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 export function Sheet({ title, onClose, held, footer, children }: Props): ReactNode {
@@ -52,10 +48,19 @@ export function Sheet({ title, onClose, held, footer, children }: Props): ReactN
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const content = useRef<View>(null);
   useFocusInView(scroller, content);
+  const [footroom, setFootroom] = useState(space.screen);
+  const pinned = (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFootroom(nativeEvent.layout.height + space.md)}
+    >
+      {footer}
+    </View>
+  );
   return (
     <GestureHandlerRootView role="dialog" aria-modal aria-label={title} style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <FooterContext value={footer}>
+      <FooterContext value={pinned}>
         <Panel
           detached
           accessible={false}
@@ -72,12 +77,12 @@ export function Sheet({ title, onClose, held, footer, children }: Props): ReactN
           backgroundComponent={null}
           style={styles.panel}
         >
-          <BottomSheetScrollView
-            ref={scroller}
-            keyboardShouldPersistTaps="handled"
-            enableFooterMarginAdjustment={Boolean(footer)}
-          >
-            <View ref={content} collapsable={false} style={styles.content}>
+          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <View
+              ref={content}
+              collapsable={false}
+              style={[styles.content, { paddingBottom: footroom }]}
+            >
               <Line spread>
                 <Txt kind="headline" role="heading">
                   {title}
@@ -114,5 +119,5 @@ const useStyles = themed((colors) => ({
     borderRadius: corner.card,
     backgroundColor: colors.surface,
   },
-  content: { gap: space.md, paddingHorizontal: space.screen, paddingBottom: space.screen },
+  content: { gap: space.md, paddingHorizontal: space.screen },
 }));

@@ -46,7 +46,7 @@ describe("with no keys at all", async () => {
   });
 
   test("iOS has background location, time-sensitive notifications and our own texts", () => {
-    expect(infoPlist.UIBackgroundModes).toContain("location");
+    expect(infoPlist.UIBackgroundModes).toEqual(["location"]);
     expect(entitlements["com.apple.developer.usernotifications.time-sensitive"]).toBe(true);
     // The development client adds the local network's text, and takes it out of a release build.
     const texts = Object.entries(infoPlist).filter(([key]) =>

@@ -49,7 +49,7 @@ export function dateFix(clock: Clock, fixTs: number, now: number): Dated {
   const delayMs = lagMs - clock.lagMs;
   const onward = stepMs > 0 && stepMs <= LONGEST_SILENCE_MS;
 
-  if (onward && Math.abs(delayMs) <= LATE_MS) {
+  if (onward && Math.abs(delayMs) <= IN_STEP_MS) {
     return { clock: { lastTs: ts, offsetMs, lagMs: clock.lagMs, dissent: null }, ts, late: false };
   }
 
@@ -60,11 +60,11 @@ export function dateFix(clock: Clock, fixTs: number, now: number): Dated {
   const convinced = dissent.count >= CONVINCING.count && now - dissent.since >= CONVINCING.ms;
 
   // The fixes carry on as before: they are late or, if that lasts, the phone's clock was set.
-  if (onward && (delayMs > 0 || stepMs <= LONGEST_STEP_MS)) {
+  if (onward && (delayMs >= -LATE_MS || stepMs <= LONGEST_STEP_MS)) {
     const next = convinced
       ? { lastTs: ts, offsetMs, lagMs, dissent: null }
       : { ...clock, lastTs: ts, dissent };
-    return { clock: next, ts, late: delayMs > 0 && !convinced };
+    return { clock: next, ts, late: delayMs > LATE_MS && !convinced };
   }
   if (!convinced) return { clock: { ...clock, dissent }, ts: null, late: true };
 

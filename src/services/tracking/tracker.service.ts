@@ -54,7 +54,9 @@ export function openTracker(context: RallyContext, recorder: Recorder, logbook: 
     log.subscribe((state, before) => {
       if (isRecording(state) === isRecording(before)) return;
       follow(isRecording(state));
-      if (event.getState().participant.status === "dnf") end();
+      if (event.getState().participant.status !== "dnf") return;
+      end();
+      warnings.announceWithdrawal();
     }),
     // After a reboot, or with location off, Android has the task registered but not running.
     // Starting again cures that, and is allowed only from the foreground.

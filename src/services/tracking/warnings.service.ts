@@ -12,6 +12,7 @@ export interface Warnings {
   sound: (alert: SpeedAlert) => void;
   /** The system shows the watchdog's notification unless the app lives to postpone it. */
   postponeWatchdog: () => void;
+  announceWithdrawal: () => void;
   review: () => void;
   clear: () => void;
 }
@@ -49,6 +50,9 @@ export function openWarnings({ device, phone, settings, log, drive }: RallyConte
       const notice: Notice = { id: "watchdog", kind: "alert", ...words.notices.watchdog };
       detach("set the watchdog", notifier.schedule(notice, WATCHDOG_S));
     },
+
+    announceWithdrawal: () =>
+      stand("withdrawn", "alert", { title: words.summary.out, body: words.summary.withdrawn }),
 
     review() {
       if (!isRecording(log.getState())) return;

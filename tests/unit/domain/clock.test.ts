@@ -64,6 +64,19 @@ describe("a recording, which has no delivery times, replays alike", () => {
   });
 });
 
+test.each([
+  [8, 5, 1],
+  [-8, 12, 0],
+])("with the phone %i s ahead, a fix %i s late sounds %i alerts", (aheadS, lateS, count) => {
+  const deliveries = fixes
+    .slice(0, 302)
+    .map((fix, n) => ({
+      fix: { ...fix, ts: fix.ts - aheadS * 1000 },
+      at: fix.ts + only(301, lateS * 1000)(n),
+    }));
+  expect(replayDeliveries(course, deliveries).alerts).toHaveLength(count);
+});
+
 test("a cached fix from before the start is dropped", () => {
   const cached = { fix: { ...fixes[200], ts: T0 - 4000 }, at: T0 };
   const { points } = replayDeliveries(course, [

@@ -48,6 +48,14 @@ test("unanswered uploads back off to 16 s", async () => {
   expect(phone.log.unsynced).toMatchObject([{ failed: false }]);
 });
 
+test("an edit made during an upload is not marked synced by that upload's answer", async () => {
+  const phone = await testPhone().start();
+  phone.charge("a", "70");
+  phone.charge("a", "90");
+  await settle();
+  expect(phone.server.list("charges")).toMatchObject([{ pctAfter: 90, revision: 2 }]);
+});
+
 test("a request that hangs is given up after 20 s", async () => {
   const phone = await testPhone().start();
   const { network } = phone.server;

@@ -60,6 +60,7 @@ test("retiring and a dnf each stop tracking, and reinstating resumes it", async 
   tell({ status: "started" });
   expect(state()).toEqual(["recording", true]);
   tell({ status: "dnf" });
+  expect(phone.sounded("withdrawn")).toHaveLength(1);
   await phone.restart();
   expect(state()).toEqual(["out", false]);
 });
