@@ -32,7 +32,7 @@ interface Launch {
 
 const running = new Set<Service>();
 
-export async function stopServices(): Promise<void> {
+async function stopServices(): Promise<void> {
   await Promise.all([...running].map(({ stop }) => stop()));
 }
 

@@ -3,7 +3,7 @@ import type { EmulatorPorts } from "../emulators/address";
 import { headlessPhone } from "../phone/headless";
 import { generateDrive } from "../synthetic/drive";
 
-export interface Rival {
+interface Rival {
   driveUntil: (now: number) => Promise<void>;
 }
 

@@ -16,7 +16,7 @@ import { createHandset, standInPhone, type Handset } from "./stand-in";
 import { whenOpen } from "./when-open";
 
 /** The real app, without screens, signed in to the emulators. */
-export interface HeadlessPhone {
+interface HeadlessPhone {
   handset: StoreApi<Handset>;
   backend: Backend;
   runtime: Runtime;

@@ -33,7 +33,10 @@ export async function eraseDriver(
   }
   await batch.commit();
 
-  for (const tripId of tripIds) await db.recursiveDelete(db.doc(`trips/${tripId}`));
+  // At the default 500 a second, a day's track would take three minutes.
+  const writer = db.bulkWriter({ throttling: { initialOpsPerSecond: 5000 } });
+  for (const tripId of tripIds) await db.recursiveDelete(db.doc(`trips/${tripId}`), writer);
+  await writer.close();
   // Unlike deleteUser, this counts a user who is already gone as deleted.
   const [failure] = (await auth.deleteUsers([userId])).errors;
   if (failure) throw new Error(`The login could not be deleted: ${failure.error.message}`);

@@ -32,7 +32,7 @@ function changed(
 
 export const onBatch = onDocumentCreated(
   { ...thorough, document: "trips/{tripId}/batches/{markerId}" },
-  ({ params }) => scoreBatch(db, params.tripId, params.markerId).catch(reportMalformed),
+  ({ data, params }) => data && scoreBatch(db, params.tripId, data).catch(reportMalformed),
 );
 
 export const onTrip = onDocumentWritten(

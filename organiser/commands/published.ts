@@ -31,7 +31,7 @@ export async function reachServer({ project }: ServerOptions): Promise<Server> {
   return server;
 }
 
-export interface Published {
+interface Published {
   db: Firestore;
   event: RallyEvent;
   cars: Car[];

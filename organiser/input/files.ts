@@ -7,7 +7,7 @@ import { causeOf, InputError } from "./problems";
 
 const MAX_BYTES = 50 * 1024 * 1024;
 
-export function readBytes(path: string): Buffer {
+function readBytes(path: string): Buffer {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new InputError(`${path}: there is no such file`);
   if (stats.size > MAX_BYTES)

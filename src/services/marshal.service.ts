@@ -36,7 +36,7 @@ export function appointMarshal(
   { records, recorder, tracker, history }: Crew,
 ): Marshal {
   const { device, event, log, drive, userId, tripId, recorderId } = context;
-  const totalsDue = onceEvery(MINUTE);
+  const totalsDue = onceEvery(3 * MINUTE);
 
   function amend(change: Partial<Trip>): void {
     const { trip } = log.getState();

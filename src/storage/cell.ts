@@ -4,7 +4,7 @@ import type { ShelfName } from "../device/device";
 import type { Vault } from "./vault";
 
 /** One stored value, read once and written through. */
-export interface Cell<T> {
+interface Cell<T> {
   get: () => T;
   set: (value: T) => void;
 }

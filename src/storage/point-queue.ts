@@ -6,7 +6,7 @@ import type { Vault } from "./vault";
 
 const rangeSchema = z.object({ from: z.int(), to: z.int() });
 /** Track indexes from `from` up to, but not including, `to`. */
-export type Range = z.output<typeof rangeSchema>;
+type Range = z.output<typeof rangeSchema>;
 
 const queueSchema = z.object({
   /** Every point before this has been answered for. */
@@ -17,7 +17,7 @@ const queueSchema = z.object({
 });
 
 /** Which points are unsynced. A track only grows, so a cursor does the work of a flag on each. */
-export interface PointQueue {
+interface PointQueue {
   pending: () => number;
   refused: () => number;
   peek: (most: number) => Range;

@@ -17,7 +17,7 @@ export interface Vault {
   flush: () => void;
 }
 
-export interface StorageReports {
+interface StorageReports {
   onFull: (full: boolean) => void;
   onUnreadable: () => void;
 }

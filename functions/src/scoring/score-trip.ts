@@ -40,30 +40,27 @@ interface Job {
   changedAt: number;
 }
 
-/** Null when there is nothing to do: the markers are already scored, or the car is gone. */
-async function readJob(
-  db: Firestore,
-  tripId: string,
-  markerRefs: DocumentReference[],
-): Promise<Job | null> {
-  // The markers are read with the ledger, so that one scored meanwhile is not taken for a late one.
-  const [tripDoc, ledgerDoc, rowDoc, ...markerDocs] = await db.getAll(
-    db.doc(`trips/${tripId}`),
-    ledgerRef(db, tripId),
-    db.doc(`leaderboard/${tripId}`),
-    ...markerRefs,
-  );
+/** Null when there is nothing to do: the markers are already scored, or the trip is gone. */
+function jobOf([tripDoc, ledgerDoc, ...markerDocs]: DocumentSnapshot[]): Job | null {
   const trip = readIfPresent(tripSchema, tripDoc);
   if (!trip || !ledgerDoc) return null;
   const ledger = readIfPresent(ledgerSchema, ledgerDoc) ?? BLANK_LEDGER;
   const markers = readWellFormed(batchMarkerSchema, markerDocs);
+  const markerRefs = markerDocs.flatMap(({ exists, ref }) => (exists ? ref : []));
   const changedAt = markers.reduce(
     (ts, { times }) => Math.min(ts, ...times),
     termsChangedAt(ledger, trip),
   );
-  if (changedAt === Infinity && !markerDocs.some(({ exists }) => exists)) return null;
-  if (!rowDoc?.exists && !(await refreshStanding(db, tripId))) return null;
+  if (changedAt === Infinity && markerRefs.length === 0) return null;
   return { trip, ledger, ledgerDoc, markers, markerRefs, changedAt };
+}
+
+function readWithTrip(
+  db: Firestore,
+  tripId: string,
+  markers: DocumentReference[],
+): Promise<DocumentSnapshot[]> {
+  return db.getAll(db.doc(`trips/${tripId}`), ledgerRef(db, tripId), ...markers);
 }
 
 /** Says whether it got to commit. */
@@ -121,18 +118,27 @@ async function runJob(
 /** Brings the score up to date with the trip and everything uploaded so far. */
 export async function scoreTrip(db: Firestore, tripId: string): Promise<void> {
   const { docs } = await db.collection(`trips/${tripId}/batches`).select().get();
-  const job = await readJob(
-    db,
-    tripId,
-    docs.map(({ ref }) => ref),
+  // The markers are read again with the ledger, so that one scored meanwhile is not taken for a late one.
+  const job = jobOf(
+    await readWithTrip(
+      db,
+      tripId,
+      docs.map(({ ref }) => ref),
+    ),
   );
-  if (job && !(await runJob(db, job))) return scoreTrip(db, tripId);
-  await refreshStanding(db, tripId);
+  const settled = !job || (await runJob(db, job));
+  // This also makes the row, if its absence is what stopped the commit.
+  const entered = await refreshStanding(db, tripId);
+  if (entered && !settled) await scoreTrip(db, tripId);
 }
 
 /** The usual batch carries straight on from the last, and is scored without a single query. */
-export async function scoreBatch(db: Firestore, tripId: string, markerId: string): Promise<void> {
-  const job = await readJob(db, tripId, [db.doc(`trips/${tripId}/batches/${markerId}`)]);
+export async function scoreBatch(
+  db: Firestore,
+  tripId: string,
+  marker: DocumentSnapshot,
+): Promise<void> {
+  const job = jobOf([...(await readWithTrip(db, tripId, [])), marker]);
   if (!job) return;
   const stepMs = job.changedAt - (job.ledger.score.last?.ts ?? job.trip.startedAt - 1);
   const usual = job.trip.state === "active" && stepMs > 0 && stepMs <= LONGEST_STEP_MS;

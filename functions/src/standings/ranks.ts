@@ -9,7 +9,7 @@ import { clamp, SECOND } from "../../../src/domain/units";
 import { commitIfUnchanged, readIfPresent, readWellFormed } from "../documents";
 
 export const RANK_EVERY_MS = 4 * SECOND;
-export const WAIT_SLICE_MS = 200;
+export const WAIT_SLICE_MS = 400;
 
 /** When the event is next to be ranked. */
 const turnSchema = z.object({ dueAt: z.number() });
@@ -26,13 +26,18 @@ async function rankNow(db: Firestore, eventId: string): Promise<void> {
   if (!(await commitIfUnchanged(batch, lastPass, { at: new Date() }))) await rankNow(db, eventId);
 }
 
+/** Turns only move forward, so what an instance last saw of one stays true. */
+const bookedUntil = new Map<string, number>();
+
 /**
  * Sees that the board is ranked after a row changed at `changedAt`. However many cars upload,
- * one change books the next turn and the others cost a single read.
+ * one change books the next turn and the others mostly cost nothing.
  */
 export async function bookTurn(db: Firestore, eventId: string, changedAt: number): Promise<void> {
+  if ((bookedUntil.get(eventId) ?? 0) > changedAt) return;
   const turn = await db.doc(`events/${eventId}/ranking/turn`).get();
   const lastDueAt = readIfPresent(turnSchema, turn)?.dueAt ?? 0;
+  bookedUntil.set(eventId, lastDueAt);
   if (lastDueAt > changedAt) return;
   const dueAt = Math.max(Date.now(), changedAt + 1, lastDueAt + RANK_EVERY_MS);
   if (!(await commitIfUnchanged(db.batch(), turn, { dueAt })))

@@ -3,7 +3,7 @@ import Flatbush from "flatbush";
 import type { Box } from "../geometry";
 
 /** The items whose boxes touch the given one, in their original order. */
-export type BoxSearch<T> = (box: Box) => T[];
+type BoxSearch<T> = (box: Box) => T[];
 
 // A car asks about much the same place every second, so the tree is searched once for a
 // neighbourhood of about a kilometre and the few boxes found there are reused.

@@ -17,7 +17,7 @@ export const clockSchema = z.object({
   /** A run of fixes that agree with each other but not with the above. */
   dissent: z.object({ since: z.number(), lagMs: z.number(), count: z.number() }).nullable(),
 });
-export type Clock = z.output<typeof clockSchema>;
+type Clock = z.output<typeof clockSchema>;
 
 const LATE_MS = 10 * SECOND;
 /** Fresh fixes keep step with the phone's clock. A backlog or a repeat arrives all at once. */

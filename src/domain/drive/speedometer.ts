@@ -19,7 +19,7 @@ export const speedometerSchema = z.object({
   /** Worked out from positions, because the receiver did not say. */
   derived: z.boolean(),
 });
-export type Speedometer = z.output<typeof speedometerSchema>;
+type Speedometer = z.output<typeof speedometerSchema>;
 
 export const AT_REST: Speedometer = { trail: [], kmh: 0, derived: true };
 

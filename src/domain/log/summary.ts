@@ -2,7 +2,7 @@ import { totalPenaltyPoints } from "../records/penalty";
 import { clamp, sumOf } from "../units";
 import type { TripLog } from "./log";
 
-export interface Summary {
+interface Summary {
   elapsedMs: number;
   chargingMs: number;
   penaltyPoints: number;

@@ -2,7 +2,7 @@ const WARNING_MARGIN_KMH = 5;
 export const TOLERANCE_KMH = 3;
 
 /** "approaching" from limit − 5; "over", which is what earns a penalty, above limit + 3. */
-export type Pace = "clear" | "approaching" | "over";
+type Pace = "clear" | "approaching" | "over";
 
 export function paceOf(speedKmh: number, limitKmh: number | null): Pace {
   if (limitKmh === null || speedKmh < limitKmh - WARNING_MARGIN_KMH) return "clear";

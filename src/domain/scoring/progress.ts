@@ -26,9 +26,9 @@ export const progressSchema = z.object({
   strayedKm: z.number(),
   claims: z.array(claimSchema),
 });
-export type Progress = z.output<typeof progressSchema>;
+type Progress = z.output<typeof progressSchema>;
 
-export const ON_ROUTE_M = 200;
+const ON_ROUTE_M = 200;
 /** Between fixes that follow each other, anything longer was a wrong position and not driving. */
 export const LONGEST_DRIVEN_STEP_M = metresAt(TOP_SPEED_KMH, LONGEST_FREEZE_MS);
 

@@ -48,7 +48,7 @@ export function startWindow(event: RallyEvent, at: number): "early" | "open" | "
 }
 
 /** "early" is at the finish with route still left, as at the start of a round trip. */
-export type FinishOffer = "none" | "early" | "arrived";
+type FinishOffer = "none" | "early" | "arrived";
 
 export function finishOffer(
   event: RallyEvent,

@@ -7,7 +7,7 @@ import { detach } from "../detach";
 import type { Subscriptions } from "./subscriptions";
 
 /** Follows what the organiser publishes: a postponement, a `dnf`, a new edition of the course. */
-export interface EventFeed {
+interface EventFeed {
   /** Downloads the course unless the phone holds the latest edition that it knows of. */
   updateCourse: () => Promise<void>;
 }

@@ -70,7 +70,8 @@ export function openOutbox(context: RallyContext, { records, track, checkTrip }:
         return verdict;
       },
       answer(accepted) {
-        pointsSentAt = -Infinity;
+        // The track follows an entry at once.
+        if (item.kind !== "trip") pointsSentAt = -Infinity;
         records.answer(item, accepted);
       },
     };

@@ -7,7 +7,7 @@ import type { RallyContext } from "../context";
 import type { Logbook } from "../log/logbook.service";
 
 /** Finds the holes in the track, from times alone: whatever makes one may also kill the app. */
-export interface GapWatch {
+interface GapWatch {
   review: () => void;
   /** The track goes on, or ends, at `ts`. */
   closeAt: (ts: number) => void;

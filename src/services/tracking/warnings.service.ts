@@ -8,7 +8,7 @@ import { detach } from "../detach";
 import { onceEvery } from "../timing";
 
 /** Tells the driver what matters even with the screen off. */
-export interface Warnings {
+interface Warnings {
   sound: (alert: SpeedAlert) => void;
   /** The system shows the watchdog's notification unless the app lives to postpone it. */
   postponeWatchdog: () => void;

@@ -68,12 +68,10 @@ test.each([
   [8, 5, 1],
   [-8, 12, 0],
 ])("with the phone %i s ahead, a fix %i s late sounds %i alerts", (aheadS, lateS, count) => {
-  const deliveries = fixes
-    .slice(0, 302)
-    .map((fix, n) => ({
-      fix: { ...fix, ts: fix.ts - aheadS * 1000 },
-      at: fix.ts + only(301, lateS * 1000)(n),
-    }));
+  const deliveries = fixes.slice(0, 302).map((fix, n) => ({
+    fix: { ...fix, ts: fix.ts - aheadS * 1000 },
+    at: fix.ts + only(301, lateS * 1000)(n),
+  }));
   expect(replayDeliveries(course, deliveries).alerts).toHaveLength(count);
 });
 

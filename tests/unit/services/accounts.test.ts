@@ -106,7 +106,7 @@ describe("a spare phone that signed in before the start", () => {
   }
 
   test("takes over without signal from the totals that it last heard", async () => {
-    const [main, spare] = await twoPhones(121);
+    const [main, spare] = await twoPhones(191);
     await spare.set({ signal: false });
     await spare.rally.marshal.takeOver();
     await spare.go(72, 51);

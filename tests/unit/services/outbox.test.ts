@@ -8,7 +8,7 @@ const intervals = (requests) => requests.slice(1).map(({ at }, n) => (at - reque
 
 test("points go up every 10 s while moving and every 60 s while stopped", async () => {
   const phone = await testPhone().start();
-  await phone.go(90, 31);
+  await phone.go(90, 41);
   expect(intervals(batches(phone)).slice(-2)).toEqual([10, 10]);
   await phone.go(0, 300);
   expect(intervals(batches(phone)).slice(-2)).toEqual([60, 60]);
