@@ -52,6 +52,10 @@ service cloud.firestore {
       allow read: if isEnteredIn(resource.data.eventId);
     }
 
+    match /routeParts/{id} {
+      allow read: if isEnteredIn(resource.data.eventId);
+    }
+
     match /checkpoints/{id} {
       allow read: if isEnteredIn(resource.data.eventId);
     }

@@ -3,13 +3,14 @@ import { createHash } from "node:crypto";
 import type { Firestore, WriteBatch } from "firebase-admin/firestore";
 import pMap from "p-map";
 
-import { vertexAt } from "../../src/domain/course/route";
-import { routePointSchema } from "../../src/domain/records/event";
+import { routeThrough, vertexAt, verticesOf } from "../../src/domain/course/route";
+import { routePartSchema, routePointSchema } from "../../src/domain/records/event";
 import { derivedId } from "../../src/domain/records/ids";
 import type { EventPlan } from "../course/plan";
 import type { Step } from "./step";
 
 const BATCH_WRITES = 500;
+const PART_POINTS = 5000;
 
 export function fingerprint(content: unknown): string {
   return createHash("sha256").update(JSON.stringify(content)).digest("hex").slice(0, 16);
@@ -53,6 +54,19 @@ export async function routeSteps(
   const lay: Step = {
     sentence: `Write ${route.kmMark.length - current} route points`,
     async run(onProgress) {
+      // The parts go first, so that having every point means having them too.
+      const vertices = verticesOf(route);
+      for (let seq = 0; seq < vertices.length; seq += PART_POINTS) {
+        const part = {
+          ...routeThrough(vertices.slice(seq, seq + PART_POINTS)),
+          eventId,
+          routeVersion,
+          seq,
+        };
+        await db
+          .doc(`routeParts/${derivedId(eventId, routeVersion, seq)}`)
+          .set(routePartSchema.encode(part));
+      }
       const written = new Set(
         (await ofVersion.select("seq").get()).docs.map((document): unknown => document.get("seq")),
       );
@@ -76,10 +90,15 @@ export async function routeSteps(
   const clear: Step = {
     sentence: `Remove ${all - current} points of the earlier route`,
     async run(onProgress) {
-      const stale = (await ofEvent.select("routeVersion").get()).docs.filter(
-        (document) => document.get("routeVersion") !== routeVersion,
-      );
-      await inBatches(db, stale, (batch, { ref }) => batch.delete(ref), onProgress);
+      for (const collection of ["routeParts", "routePoints"]) {
+        const { docs } = await db
+          .collection(collection)
+          .where("eventId", "==", eventId)
+          .select("routeVersion")
+          .get();
+        const stale = docs.filter((document) => document.get("routeVersion") !== routeVersion);
+        await inBatches(db, stale, (batch, { ref }) => batch.delete(ref), onProgress);
+      }
     },
   };
   return { lay: current < route.kmMark.length ? [lay] : [], clear: all > current ? [clear] : [] };

@@ -10,6 +10,7 @@ const participant = { userId: "owner", eventId: "rally", checklistDoneAt: time(0
 test.each([
   ["events/rally", {}, "read", "read"],
   ["routePoints/x", ofEvent, "read list", "read list"],
+  ["routeParts/x", ofEvent, "read list", "read list"],
   ["checkpoints/x", ofEvent, "read list", "read list"],
   ["speedZones/x", ofEvent, "read list", "read list"],
   ["leaderboard/own", ofEvent, "read list", "read list"],

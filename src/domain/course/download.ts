@@ -2,11 +2,13 @@ import type { z } from "zod";
 
 import {
   checkpointSchema,
+  routePartSchema,
   routePointSchema,
   speedZoneSchema,
   type RallyEvent,
 } from "../records/event";
 import { assembleCourse, type Course } from "./course";
+import { verticesOf, type RouteVertex } from "./route";
 
 /** How the phone, the functions or the organiser's tool reads Firestore. */
 export interface CourseSource {
@@ -23,6 +25,17 @@ export interface PublishedCourse {
   course: Course;
 }
 
+async function readParts(
+  source: CourseSource,
+  eventId: string,
+  routeVersion: string,
+): Promise<(RouteVertex & { seq: number })[]> {
+  const parts = await source.readAll("routeParts", { eventId, routeVersion }, routePartSchema);
+  return parts.flatMap((part) =>
+    verticesOf(part).map((vertex, index) => ({ ...vertex, seq: part.seq + index })),
+  );
+}
+
 /** One whole edition of the course: a download that a new edition overtook is done again. */
 export async function downloadCourse(
   source: CourseSource,
@@ -30,11 +43,9 @@ export async function downloadCourse(
 ): Promise<PublishedCourse> {
   const { id: eventId, routeVersion } = known;
   const [routePoints, checkpoints, speedZones] = await Promise.all([
-    source.readAll(
-      "routePoints",
-      routeVersion ? { eventId, routeVersion } : { eventId },
-      routePointSchema,
-    ),
+    routeVersion
+      ? readParts(source, eventId, routeVersion)
+      : source.readAll("routePoints", { eventId }, routePointSchema),
     source.readAll("checkpoints", { eventId }, checkpointSchema),
     source.readAll("speedZones", { eventId }, speedZoneSchema),
   ]);

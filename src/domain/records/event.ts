@@ -14,7 +14,7 @@ export const eventSchema = z.object({
   routeLengthKm: z.number().positive(),
   /** Changes in the same commit as the checkpoints and zones, and whenever the route does. */
   courseVersion: absentAsNull(z.union([z.string(), z.number()])),
-  /** When set, only the route points that carry it count, so a new route can be laid unseen. */
+  /** When set, only the route parts that carry it count, so a new route can be laid unseen. */
   routeVersion: absentAsNull(z.string()),
 });
 export type RallyEvent = z.output<typeof eventSchema>;
@@ -28,6 +28,16 @@ export const routePointSchema = z.object({
   routeVersion: absentAsNull(z.string()),
 });
 export type RoutePoint = z.output<typeof routePointSchema>;
+
+/** A few thousand route points in one document, so that a route downloads in a handful of reads. */
+export const routePartSchema = z.object({
+  eventId: recordId,
+  routeVersion: z.string(),
+  seq: z.int(),
+  lat: z.array(latitude),
+  lng: z.array(longitude),
+  kmMark: z.array(z.number().nonnegative()),
+});
 
 export const checkpointSchema = z.object({
   id: recordId,

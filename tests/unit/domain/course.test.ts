@@ -11,7 +11,7 @@ test("a download that a new edition overtakes is done again", async () => {
   const source = {
     readEvent: async () => editions[1],
     readAll: async (collection, { routeVersion }) =>
-      collection === "routePoints" ? [{ seq: 0, lat: routeVersion, lng: 0, kmMark: 0 }] : [],
+      collection === "routeParts" ? [{ seq: 0, lat: [routeVersion], lng: [0], kmMark: [0] }] : [],
   };
   expect(await downloadCourse(source, editions[0])).toMatchObject({
     event: editions[1],

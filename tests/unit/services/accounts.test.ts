@@ -69,7 +69,7 @@ test("a second phone restores the trip and takes over; the first stops and uploa
   expect(fresh.handset.getState().locating).toBe(false);
   await fresh.rally.marshal.takeOver();
   fresh.km = old.km;
-  await Promise.all([old.go(72, 100), fresh.go(72, 100)]);
+  await Promise.all([old.go(72, 180), fresh.go(72, 180)]);
   expect(fresh.drive.reading).toMatchObject({
     distanceM: expect.closeTo(old.drive.reading.distanceM, -1),
     km: old.drive.reading.km,
