@@ -4,7 +4,6 @@ import { absentAsNull, instant, latitude, longitude, recordId, revision } from "
 
 /** From this moment on, this install of the app records the trip. */
 const stintSchema = z.object({ recorderId: recordId, from: instant });
-type Stint = z.output<typeof stintSchema>;
 
 /** Its id is its participant's id. A trip that is `notStarted` has no record yet. */
 export const tripSchema = z.object({
