@@ -54,11 +54,11 @@ export const onPenalty = onDocumentWritten(
 export const onParticipant = onDocumentWritten(
   { ...quick, document: "participants/{id}" },
   async ({ data, params }) => {
+    await refreshStanding(db, params.id).catch(reportMalformed);
     if (changed(data, "userId", "eventId")) {
       for (const entry of readWellFormed(entrySchema, [data.before]))
         await withdrawUnlessEntered(db, entry);
     }
-    await refreshStanding(db, params.id).catch(reportMalformed);
   },
 );
 
